@@ -1,0 +1,35 @@
+import type { ColorName, TextVariant } from "../theme";
+import type { ReactNode } from "react";
+import type { TextProps } from "react-native";
+
+import { Text as NativeText } from "react-native";
+
+import { colors, typography } from "../theme";
+
+interface Props extends TextProps {
+    centered?: boolean;
+    color?: ColorName;
+    variant?: TextVariant;
+}
+
+const quietVariants: readonly TextVariant[] = ["caption", "label", "secondary"];
+
+export function Text({
+    centered = false,
+    variant = "body",
+    color = quietVariants.includes(variant) ? "textMuted" : "text",
+    style,
+    ...props
+}: Props): ReactNode {
+    return (
+        <NativeText
+            style={[
+                typography[variant],
+                { color: colors[color] },
+                centered && { textAlign: "center" },
+                style,
+            ]}
+            {...props}
+        />
+    );
+}

@@ -1,0 +1,17 @@
+export const common = {
+    appName: "Care Chat",
+    back: "Back",
+    cancel: "Cancel",
+    clearSearch: "Clear search",
+    close: "Close",
+    counter: (used: number, limit: number): string => `${used} / ${limit}`,
+    loadFailed: "Could not load this",
+    loading: "Loading",
+    openSettings: "Open settings",
+    remove: (name: string): string => `Remove ${name}`,
+    save: "Save",
+    today: "Today",
+    tryAgain: "Try again",
+    yesterday: "Yesterday",
+    you: "You",
+} as const;
