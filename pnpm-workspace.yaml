@@ -75,6 +75,7 @@ catalog:
     nanoevents: ^9.1.0
     nanostores: 1.5.5
     p-limit: ^7.2.0
+    postal-mime: ^2.7.0
     react: 19.2.3
     react-dom: 19.2.3
     react-hook-form: 7.95.0
