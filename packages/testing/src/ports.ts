@@ -1,0 +1,13 @@
+import type { AddressInfo } from "node:net";
+
+import { once } from "node:events";
+import { createServer } from "node:net";
+
+/** For programs that cannot be told to listen on port 0, or that must come back on the same port. */
+export async function freePort(): Promise<number> {
+    const probe = createServer().listen(0, "127.0.0.1");
+    await once(probe, "listening");
+    const { port } = probe.address() as AddressInfo;
+    await once(probe.close(), "close");
+    return port;
+}
