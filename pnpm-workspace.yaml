@@ -10,6 +10,10 @@ catalogMode: strict
 onlyBuiltDependencies:
     - esbuild
 
+overrides:
+    # The persisters would each bring a copy of their own.
+    "@tanstack/query-core": 5.109.1
+
 packageExtensions:
     # Its config plugin imports this without declaring it.
     expo-share-intent:

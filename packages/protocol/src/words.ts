@@ -1,7 +1,22 @@
 import { limits } from "./limits";
 
-/** The sentences that both the server and the app show. The app's words module includes them. */
+/** The sentences that the server or the client core shows. The app's words module includes them. */
 export const sharedWords = {
+    alerts: {
+        newMessage: (sender: string): string => `${sender} – New message`,
+        notSent: "Not sent – a message needs your attention",
+        reminder: (sender: string): string =>
+            `${sender} – Please confirm a message`,
+        unknownSender: "A colleague",
+    },
+    deviceErrors: {
+        cancelled: "Cancelled.",
+        device_storage:
+            "This device could not save that. Free some space and try again.",
+        offline: "No connection to the server. Check the Wi-Fi and try again.",
+        unexpected: "Something went wrong. Try again.",
+        upload_failed: "A file could not be uploaded.",
+    },
     errors: {
         already_active: "This colleague has already set a password.",
         already_confirmed:
