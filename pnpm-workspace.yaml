@@ -7,12 +7,18 @@ packages:
 blockExoticSubdeps: true
 catalogMode: strict
 
+# Its script copies 500 MB that only a native build needs; `pnpm exec install-skia` runs it.
+ignoredBuiltDependencies:
+    - "@shopify/react-native-skia"
+
 onlyBuiltDependencies:
     - esbuild
 
 overrides:
     # The persisters would each bring a copy of their own.
     "@tanstack/query-core": 5.109.1
+    # 200 MB for a platform that the app does not run on.
+    react-native-skia-apple-tvos: "-"
 
 packageExtensions:
     # Its config plugin imports this without declaring it.
@@ -37,6 +43,7 @@ catalog:
     "@react-native/jest-preset": 0.86.3
     "@react-navigation/native": 7.5.5
     "@react-navigation/native-stack": 7.22.0
+    "@shopify/react-native-skia": 2.6.2
     "@tanstack/query-async-storage-persister": 5.108.4
     "@tanstack/react-query": 5.109.1
     "@tanstack/react-query-persist-client": 5.109.0
@@ -44,6 +51,7 @@ catalog:
     "@types/react": ~19.2.18
     axios: 1.23.0
     babel-preset-expo: ~57.0.17
+    canvaskit-wasm: 0.41.0
     eslint-config-prettier: 10.3.0
     eslint-plugin-perfectionist: 5.14.0
     eslint-plugin-react-hooks: 7.1.1
