@@ -70,6 +70,7 @@ catalog:
     expo-image-manipulator: ~57.0.23
     expo-image-picker: ~57.0.22
     expo-intent-launcher: ~57.0.1
+    expo-keep-awake: ~57.0.2
     expo-linking: ~57.0.14
     expo-screen-capture: ~57.0.4
     expo-secure-store: ~57.0.4
