@@ -1,0 +1,3 @@
+export { countUnsentRecordings } from "./recorders";
+export { VoiceComposer } from "./VoiceComposer";
+export { VoicePlayer } from "./VoicePlayer";

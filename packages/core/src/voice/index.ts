@@ -1,0 +1,4 @@
+export type { Microphone, Take } from "./microphone";
+export { Recorder } from "./recorder";
+export { isRunning, swipes } from "./recording";
+export type { Heard, Recording, RecordingNotice, VoiceNote } from "./recording";
