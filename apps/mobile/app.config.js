@@ -19,6 +19,7 @@ module.exports = {
         permissions: ["android.permission.POST_NOTIFICATIONS"],
     },
     backgroundColor: colors.page,
+    extra: { serverUrl: process.env.SERVER_URL ?? "" },
     ios: { bundleIdentifier: appId, supportsTablet: true },
     name: "Care Chat",
     plugins: [

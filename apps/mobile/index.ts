@@ -1,5 +1,7 @@
 import { registerRootComponent } from "expo";
 
 import { App } from "./src/App";
+import { device } from "./src/lib/device";
 
+void device.start();
 registerRootComponent(App);

@@ -40,3 +40,4 @@ jest.mock("expo-intent-launcher", () => ({
     },
     startActivityAsync: jest.fn(async () => ({ resultCode: -1 })),
 }));
+jest.mock("@shopify/react-native-skia", () => ({}));

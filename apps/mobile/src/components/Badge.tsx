@@ -1,9 +1,11 @@
 import type { ColorName } from "../theme";
+import type { IconName } from "./Icon";
 import type { ReactNode } from "react";
 
 import { StyleSheet, View } from "react-native";
 
 import { colors, radius } from "../theme";
+import { Icon } from "./Icon";
 import { Text } from "./Text";
 
 const highestCount = 99;
@@ -29,13 +31,16 @@ export function Badge({
 /** A word of status in an outline, such as "Owner". */
 export function Tag({
     color = "textMuted",
+    icon,
     label,
 }: {
     color?: ColorName;
+    icon?: IconName;
     label: string;
 }): ReactNode {
     return (
         <View style={[styles.tag, { borderColor: colors[color] }]}>
+            {icon && <Icon color={color} name={icon} size={13} />}
             <Text color={color} style={styles.count} variant="caption">
                 {label}
             </Text>
@@ -54,5 +59,12 @@ const styles = StyleSheet.create({
         paddingVertical: 3,
     },
     quiet: { backgroundColor: colors.borderStrong },
-    tag: { borderWidth: 1, paddingHorizontal: 6, paddingVertical: 2 },
+    tag: {
+        alignItems: "center",
+        borderWidth: 1,
+        flexDirection: "row",
+        gap: 4,
+        paddingHorizontal: 6,
+        paddingVertical: 2,
+    },
 });

@@ -6,10 +6,10 @@ import { Controller } from "react-hook-form";
 
 import { Field } from "./Field";
 
-interface Props<Values extends FieldValues, Parsed> extends Omit<
-    FieldProps,
-    "error" | "onChangeText" | "ref" | "value"
-> {
+export interface FormFieldProps<
+    Values extends FieldValues,
+    Parsed,
+> extends Omit<FieldProps, "error" | "onChangeText" | "ref" | "value"> {
     control: Control<Values, unknown, Parsed>;
     name: FieldPath<Values>;
 }
@@ -19,7 +19,7 @@ export function FormField<Values extends FieldValues, Parsed>({
     control,
     name,
     ...props
-}: Props<Values, Parsed>): ReactNode {
+}: FormFieldProps<Values, Parsed>): ReactNode {
     return (
         <Controller
             control={control}

@@ -4,8 +4,12 @@ import {
     createNavigationContainerRef,
     StackActions,
 } from "@react-navigation/native";
+import { atom } from "nanostores";
 
 export const navigationRef = createNavigationContainerRef<RouteParams>();
+
+/** True while someone is signed in and these actions can reach their screens. */
+export const $canOpenChats = atom(false);
 
 export function goTo<Name extends RouteName>(
     name: Name,

@@ -1,4 +1,7 @@
+import type { RouteTable } from "./types";
+
 import { attachmentsRoutes } from "../screens/attachments/routes";
+import { passwordLinkRoutes, signInRoutes } from "../screens/auth/routes";
 import { chatInfoRoutes } from "../screens/chat-info/routes";
 import { chatListRoutes } from "../screens/chat-list/routes";
 import { chatRoutes } from "../screens/chat/routes";
@@ -6,7 +9,7 @@ import { newChatRoutes } from "../screens/new-chat/routes";
 import { settingsRoutes } from "../screens/settings/routes";
 import { shareRoutes } from "../screens/share/routes";
 
-export const signedInRoutes = {
+export const signedInRoutes: RouteTable = {
     ...chatListRoutes,
     ...chatRoutes,
     ...chatInfoRoutes,
@@ -14,4 +17,10 @@ export const signedInRoutes = {
     ...newChatRoutes,
     ...settingsRoutes,
     ...shareRoutes,
+    ...passwordLinkRoutes,
+};
+
+export const signedOutRoutes: RouteTable = {
+    ...signInRoutes,
+    ...passwordLinkRoutes,
 };

@@ -40,3 +40,5 @@ export interface Route<Name extends RouteName> {
 export type Routes<Params> = {
     [Name in keyof Params & RouteName]: Route<Name>;
 };
+
+export type RouteTable = Partial<Routes<RouteParams>>;

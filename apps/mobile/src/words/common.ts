@@ -5,6 +5,9 @@ export const common = {
     clearSearch: "Clear search",
     close: "Close",
     counter: (used: number, limit: number): string => `${used} / ${limit}`,
+    crashed: "The app ran into a fault. Your messages are safe.",
+    insecure:
+        "This address does not use HTTPS, so messages would not be safe. Open Care Chat at its https:// address, or ask your IT team for it.",
     loadFailed: "Could not load this",
     loading: "Loading",
     openSettings: "Open settings",

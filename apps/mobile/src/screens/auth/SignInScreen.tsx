@@ -1,11 +1,25 @@
 import type { ReactNode } from "react";
 
-import { Header, LoadingState, Screen } from "../../components";
+import { words } from "../../words";
+import { AuthScreen } from "./AuthScreen";
+import { SignInForm } from "./SignInForm";
 
-export function SignInScreen(): ReactNode {
+export function SignInScreen({
+    canGoBack = false,
+}: {
+    canGoBack?: boolean;
+}): ReactNode {
     return (
-        <Screen header={<Header title="SignIn" />}>
-            <LoadingState />
-        </Screen>
+        <AuthScreen
+            canGoBack={canGoBack}
+            headline={words.auth.signInHeadline}
+            hint={words.auth.signInHint}
+        >
+            <SignInForm />
+        </AuthScreen>
     );
+}
+
+export function OtherAccountScreen(): ReactNode {
+    return <SignInScreen canGoBack />;
 }

@@ -1,0 +1,9 @@
+import { atom } from "nanostores";
+
+/** Null until the system has answered. */
+export const $alertPermission = atom<"denied" | "granted" | "unasked" | null>(
+    null,
+);
+
+/** The chat whose alert was tapped, until the app has opened it. */
+export const $tappedChatId = atom<null | string>(null);

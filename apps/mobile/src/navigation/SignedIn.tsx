@@ -1,0 +1,84 @@
+import type { NavigationState } from "@react-navigation/native";
+import type { ReactNode } from "react";
+
+import { useStore } from "@nanostores/react";
+import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { $tappedChatId } from "../lib/platform/alertState";
+import { useSessionGuards } from "../lib/platform/useSessionGuards";
+import { useWideLayout } from "../lib/useWideLayout";
+import { ChatListPane } from "../screens/chat-list/ChatListPane";
+import { colors, size } from "../theme";
+import { $canOpenChats, conversationIdOf, openChat } from "./actions";
+import { Navigator } from "./Navigator";
+import { signedInRoutes } from "./routes";
+
+const atChatList = { routes: [{ name: "ChatList" }] };
+
+export function SignedIn({ atLaunch }: { atLaunch: boolean }): ReactNode {
+    useSessionGuards();
+    useEffect(
+        () => () => {
+            $canOpenChats.set(false);
+        },
+        [],
+    );
+    return (
+        <>
+            <Navigator
+                home="ChatList"
+                initialState={atLaunch ? undefined : atChatList}
+                layout={({ children, state }) => (
+                    <Panes state={state}>{children}</Panes>
+                )}
+                onReady={() => {
+                    $canOpenChats.set(true);
+                }}
+                routes={signedInRoutes}
+            />
+            <TappedAlert />
+        </>
+    );
+}
+
+function Panes({
+    children,
+    state,
+}: {
+    children: ReactNode;
+    state: NavigationState;
+}): ReactNode {
+    const chat = state.routes.findLast(({ name }) => name === "Chat");
+    return (
+        <View style={styles.panes}>
+            {useWideLayout() && (
+                <View style={styles.list}>
+                    <ChatListPane openChatId={chat && conversationIdOf(chat)} />
+                </View>
+            )}
+            <View style={styles.screen}>{children}</View>
+        </View>
+    );
+}
+
+function TappedAlert(): null {
+    const chatId = useStore($tappedChatId);
+    const canOpen = useStore($canOpenChats);
+    useEffect(() => {
+        if (!canOpen || chatId === null) return;
+        $tappedChatId.set(null);
+        openChat(chatId);
+    }, [canOpen, chatId]);
+    return null;
+}
+
+const styles = StyleSheet.create({
+    list: {
+        borderRightColor: colors.border,
+        borderRightWidth: 1,
+        width: size.listPane,
+    },
+    panes: { flex: 1, flexDirection: "row" },
+    screen: { flex: 1 },
+});

@@ -1,0 +1,6 @@
+export const emailInput = {
+    autoCapitalize: "none",
+    autoComplete: "username",
+    autoCorrect: false,
+    inputMode: "email",
+} as const;
