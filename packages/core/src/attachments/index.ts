@@ -13,7 +13,7 @@ export { offerFiles, takeOffers } from "./offers";
 export { PendingSet } from "./pending-set";
 export type { PendingItem } from "./pending-set";
 export { claimsToBePhoto, isDisplayP3 } from "./photo-format";
-export { assertDrawable, prepareFile, unknownType } from "./prepare";
+export { assertDrawable, prepareFile, refusalOf, unknownType } from "./prepare";
 export type {
     DrawnPhoto,
     PhotoSource,
