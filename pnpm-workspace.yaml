@@ -26,6 +26,10 @@ packageExtensions:
         dependencies:
             "@expo/plist": "*"
 
+patchedDependencies:
+    # Unpatched, it drops files from a share of several, loses .txt files and repeats an old share.
+    expo-share-intent@8.0.1: patches/expo-share-intent@8.0.1.patch
+
 catalog:
     "@axe-core/playwright": ~4.11.0
     "@babel/core": ^7.29.0
