@@ -1,4 +1,39 @@
+import type { Share } from "@care-chat/core/share";
+
+import { useStore } from "@nanostores/react";
+import { useEffect } from "react";
+
+import { toast } from "../../components";
+import { device } from "../../lib/device";
+import { $foreground } from "../../lib/platform/system";
+import { useIncomingShares } from "../../lib/share/incoming";
+import { $canOpenChats, goTo } from "../../navigation/actions";
+import { words } from "../../words";
+import { pendingShare } from "./pendingShare";
+
+function receive(share: Share): void {
+    pendingShare.receive(share);
+}
+
 /** Receives what other apps share. Mounted once, whether or not anyone is signed in. */
 export function ShareIntake(): null {
+    useIncomingShares(receive);
+    const share = useStore(pendingShare.$share);
+    const canOpenChats = useStore($canOpenChats);
+    const isSignedOut = useStore(device.$session).status === "signedOut";
+
+    useEffect(() => {
+        if (!share) return;
+        if (isSignedOut) toast(words.share.signInFirst);
+        else if (canOpenChats) goTo("Share");
+    }, [canOpenChats, isSignedOut, share]);
+
+    useEffect(
+        () =>
+            $foreground.listen(() => {
+                pendingShare.cancelIfExpired();
+            }),
+        [],
+    );
     return null;
 }

@@ -1,0 +1,2 @@
+export { PendingShare, shareLifetimeMinutes } from "./pending-share";
+export type { Share, SharedCopies } from "./pending-share";
