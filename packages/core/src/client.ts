@@ -24,6 +24,7 @@ import { MessageLookups } from "./messages/lookups";
 import { Timelines } from "./messages/timelines";
 import { Outbox } from "./outbox/outbox";
 import { OutboxStore } from "./outbox/store";
+import { Hints } from "./storage/hints";
 import { keepCacheOffline } from "./storage/offline-cache";
 import { Background } from "./sync/background";
 import { ChangeFeed } from "./sync/feed";
@@ -44,6 +45,7 @@ export interface Client {
     directory: Directory;
     dispose: () => Promise<void>;
     drafts: Drafts;
+    hints: Hints;
     lookups: MessageLookups;
     management: ChatManagement;
     media: MediaCache;
@@ -116,6 +118,7 @@ export async function startClient(options: ClientOptions): Promise<Client> {
             await Promise.all([alertsStopped, vault.close()]);
         },
         drafts,
+        hints: new Hints(vault),
         lookups: new MessageLookups(context, timelines),
         management: new ChatManagement(context, chats),
         media,
