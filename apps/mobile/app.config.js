@@ -10,19 +10,30 @@ const sharedItems = 100;
 
 module.exports = {
     android: {
+        adaptiveIcon: { backgroundColor: colors.page, foregroundImage: "./assets/icon-android.png" },
         allowBackup: false,
         blockedPermissions: [
             "android.permission.READ_MEDIA_IMAGES",
             "android.permission.SYSTEM_ALERT_WINDOW",
         ],
         package: appId,
-        permissions: ["android.permission.POST_NOTIFICATIONS"],
     },
     backgroundColor: colors.page,
     extra: { serverUrl: process.env.SERVER_URL ?? "" },
+    icon: "./assets/icon.png",
     ios: { bundleIdentifier: appId, supportsTablet: true },
     name: "Care Chat",
     plugins: [
+        "./plugins/with-alerts",
+        [
+            "expo-build-properties",
+            {
+                android: {
+                    // Notifee ships its Android library inside its package. Gradle resolves this from android/app.
+                    extraMavenRepos: ["../../node_modules/@notifee/react-native/android/libs"],
+                },
+            },
+        ],
         ["expo-secure-store", { faceIDPermission: false }],
         [
             "expo-image-picker",
@@ -60,5 +71,5 @@ module.exports = {
     slug: "care-chat",
     userInterfaceStyle: "dark",
     version,
-    web: { output: "single", themeColor: colors.page },
+    web: { favicon: "./assets/icon.png", output: "single", themeColor: colors.page },
 };

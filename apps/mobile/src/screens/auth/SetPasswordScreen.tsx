@@ -5,12 +5,12 @@ import type { ReactNode } from "react";
 import { limits, newPasswordSchema } from "@care-chat/protocol";
 
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useLinkingURL } from "expo-linking";
 import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 
 import { Button, FormField, LoadingState, Notice } from "../../components";
 import { device } from "../../lib/device";
+import { useOpeningLink } from "../../lib/useOpeningLink";
 import { goBack } from "../../navigation/actions";
 import { words } from "../../words";
 import { AuthScreen } from "./AuthScreen";
@@ -18,7 +18,7 @@ import { PasswordField } from "./PasswordField";
 
 export function SetPasswordScreen(): ReactNode {
     // The token follows the "#", which a browser sends to no server and so to no log.
-    const token = /#token=([\w-]+)/.exec(useLinkingURL() ?? "")?.[1];
+    const token = /#token=([\w-]+)/.exec(useOpeningLink() ?? "")?.[1];
     const [link, setLink] = useState<Result<PasswordLink>>();
 
     useEffect(() => {
