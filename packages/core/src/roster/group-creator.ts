@@ -30,7 +30,7 @@ export function groupCreator(client: Client): GroupCreator {
     async function bringInLine(form: GroupForm): Promise<void> {
         const { management, queryClient } = client;
         const { memberIds, ...naming } = form;
-        const group = await queryClient.fetchQuery(management.detailQuery(id));
+        const group = await queryClient.query(management.detailQuery(id));
         const heldIds = group.members.map(({ userId }) => userId);
 
         // Those who were unpicked go first: they must not see the new name, and they free places.
