@@ -1,0 +1,80 @@
+import type { Services } from "../services";
+import type { RoomState } from "./feeds";
+import type { SocketServer, UserSocket } from "./rooms";
+import type { Server as HttpServer } from "node:http";
+
+import { Server } from "socket.io";
+
+import { identify } from "../auth/sessions";
+import { callFunction } from "../database/functions";
+import { maxPayloadBytes } from "../http/app";
+import { explain, Refusal } from "../http/refusal";
+import { SendQueue } from "../messages/send-queue";
+import { joinCluster } from "./cluster";
+import { eventListeners } from "./events";
+import { orgRoom, sessionRoom, userRoom } from "./rooms";
+
+export function createSocketServer(http: HttpServer): SocketServer {
+    return new Server(http, {
+        maxHttpBufferSize: maxPayloadBytes,
+        // Together these notice a dead link within 20 seconds, on both sides.
+        pingInterval: 10_000,
+        pingTimeout: 10_000,
+        serveClient: false,
+        transports: ["websocket"],
+    });
+}
+
+/** Returns how to stop: it stores and acknowledges the sends under way, then closes the sockets. */
+export function serveSockets(
+    io: SocketServer,
+    services: Services,
+    multiNode: boolean,
+): () => Promise<void> {
+    const leaveCluster = multiNode ? joinCluster(io, services) : undefined;
+    const sends = new SendQueue(services);
+
+    io.use((socket, next) => {
+        admit(socket, services).then(
+            () => {
+                next();
+            },
+            (error: unknown) => {
+                next(new Error(explain(error, services.log).error));
+            },
+        );
+    });
+    io.on("connection", eventListeners(services, sends));
+
+    return async () => {
+        await sends.close();
+        await io.close();
+        await leaveCluster?.();
+    };
+}
+
+async function admit(
+    socket: UserSocket,
+    { announcer, database, rateLimit }: Services,
+): Promise<void> {
+    const token: unknown = socket.handshake.auth["token"];
+    const caller = await identify(
+        database,
+        typeof token === "string" ? token : "",
+    );
+    rateLimit.spend(caller.id);
+    socket.data = caller;
+
+    // These come before the list of chats is read, so that any later change finds this socket.
+    const ownSession = sessionRoom(caller.sessionId);
+    await socket.join([ownSession, userRoom(caller.id), orgRoom(caller.orgId)]);
+    const rooms = await callFunction<null | Omit<RoomState, "orgId">[]>(
+        database.anonymous,
+        "rooms_of_session",
+        caller.sessionId,
+    );
+    if (!rooms || !socket.rooms.has(ownSession))
+        throw new Refusal("session_expired");
+    for (const room of rooms)
+        announcer.feeds.seat(socket, { ...room, orgId: caller.orgId });
+}
