@@ -61,6 +61,7 @@ export const attachments = {
         earlier: "Move earlier",
         flagged: (count: number): string =>
             `Remove the ${count === 1 ? "marked file" : `${count} marked files`} to send.`,
+        later: "Move later",
         leave: (count: number) =>
             ({
                 cancelLabel: "Keep editing",
@@ -68,10 +69,8 @@ export const attachments = {
                 message: `${counted(count, "item", "items")} will not be sent. Photos taken with the camera here are kept nowhere else.`,
                 title: "Discard without sending?",
             }) as const,
-        later: "Move later",
         members: (count: number): string => counted(count, "member", "members"),
         preparing: "Preparing",
-        remove: "Remove",
         rotate: "Rotate",
         send: "Send",
         show: (name: string, position: string, note?: string): string =>
@@ -85,7 +84,6 @@ export const attachments = {
             count === 1
                 ? "Uploading"
                 : `Uploading ${Math.min(done + 1, count)} of ${count}`,
-        uploaded: "Uploaded",
         uploading: (name: string): string => `Uploading ${name}`,
         waiting: (count: number): string =>
             `${counted(count, "item", "items")} waiting`,
