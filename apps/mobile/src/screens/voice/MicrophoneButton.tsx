@@ -96,12 +96,17 @@ export function MicrophoneButton({
 
 /** One gesture covers the tap, the hold and both swipes. */
 function holding(recorder: Recorder, drag: SharedValue<Drag>): PanGesture {
-    let start = { at: 0, x: 0, y: 0 };
+    // Never reassigned: the worklet plugin gives each callback its own copy of a variable.
+    const start = { at: 0, x: 0, y: 0 };
     return Gesture.Pan()
         .minDistance(0)
         .runOnJS(true)
         .onBegin(({ absoluteX, absoluteY }) => {
-            start = { at: Date.now(), x: absoluteX, y: absoluteY };
+            Object.assign(start, {
+                at: Date.now(),
+                x: absoluteX,
+                y: absoluteY,
+            });
             feel("tap");
             recorder.dispatch({ type: "press" });
         })
