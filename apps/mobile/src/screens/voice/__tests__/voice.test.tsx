@@ -28,7 +28,7 @@ const attachment = {
     waveform: Array(64).fill(50),
 };
 let client;
-let gesture;
+let handlers;
 
 function Chat({ isOpen = true }) {
     return (
@@ -77,12 +77,10 @@ async function startHandsFree(ms) {
 
 async function finger(step, event, thenMs = 10) {
     if (step === "onBegin")
-        ({ gesture } = screen
+        ({ handlers } = screen
             .UNSAFE_getAllByType(GestureDetector)
-            .at(-1).props);
-    act(() =>
-        gesture.handlers[step]({ absoluteX: 300, absoluteY: 600, ...event }),
-    );
+            .at(-1).props.gesture);
+    act(() => handlers[step]({ absoluteX: 300, absoluteY: 600, ...event }));
     await wait(thenMs);
 }
 
