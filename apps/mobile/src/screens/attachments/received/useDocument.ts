@@ -1,4 +1,4 @@
-import type { ChatAttachment, Client } from "@care-chat/core";
+import type { ChatAttachment } from "@care-chat/core";
 
 import { attempt } from "@care-chat/core";
 import {
@@ -21,14 +21,13 @@ interface Document {
     open: () => Promise<void>;
 }
 
-const told = new WeakSet<Client>();
+const handOverHint = "document-leaves-app";
 
 export function useDocument(
     conversationId: string,
     file: ChatAttachment,
 ): Document {
-    const client = useClient();
-    const { media, queryClient } = client;
+    const { hints, media, queryClient } = useClient();
     const { data, isFetching, refetch } = useAttachmentFile(
         conversationId,
         file,
@@ -45,12 +44,12 @@ export function useDocument(
     );
 
     async function mayHandOver(): Promise<boolean> {
-        if (told.has(client)) return true;
+        if (await hints.wasShown(handOverHint)) return true;
         const agreed = await confirm({
             ...words.attachments.document.handOver,
             icon: "open-outline",
         });
-        if (agreed) told.add(client);
+        if (agreed) void attempt(() => hints.markShown(handOverHint));
         return agreed;
     }
 
