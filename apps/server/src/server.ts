@@ -18,6 +18,8 @@ import { createLog } from "./http/log";
 import { RateLimit } from "./http/rate-limit";
 import { explain } from "./http/refusal";
 import { FileStore } from "./media/file-store";
+import { registerMediaRoutes } from "./media/routes";
+import { sweepMedia } from "./media/sweep";
 import { registerMemberRoutes } from "./members/routes";
 import { registerMessageRoutes } from "./messages/routes";
 import { Announcer } from "./realtime/announcer";
@@ -96,6 +98,7 @@ export async function startServer({
         registerMemberRoutes(api, services);
         registerConversationRoutes(api, services);
         registerMessageRoutes(api, services);
+        await registerMediaRoutes(api, services);
     });
     if (webDir) await app.register(webApp, { folder: webDir });
 
@@ -107,6 +110,7 @@ export async function startServer({
     const chores = [
         repeat(reviewIntervalMs, () => services.announcer.review()),
         repeat(hourMs, () => forgetExpiredCredentials(database)),
+        repeat(hourMs, () => sweepMedia(services)),
     ];
     const close = async (): Promise<void> => {
         chores.forEach(clearInterval);

@@ -1,8 +1,10 @@
 import type { Readable } from "node:stream";
 
 import { randomBytes } from "node:crypto";
-import { mkdir, open, rm, writeFile } from "node:fs/promises";
+import { mkdir, open, readdir, rm, stat, writeFile } from "node:fs/promises";
 import path from "node:path";
+
+import { Refusal } from "../http/refusal";
 
 const keyPattern = /^[0-9a-f]{32}$/u;
 
@@ -29,8 +31,28 @@ export class FileStore {
             return key;
         } catch (error) {
             await rm(file, { force: true });
-            throw error;
+            throw hasCode(error, "ENOSPC", "EDQUOT")
+                ? new Refusal("storage_full")
+                : error;
         }
+    }
+
+    /** Every key, one folder's worth at a time. */
+    async *list(): AsyncGenerator<string[]> {
+        const folders = await readdir(this.folder).catch(ifMissing([]));
+        for (const name of folders.filter((name) =>
+            /^[0-9a-f]{2}$/u.test(name),
+        )) {
+            const names = await readdir(path.join(this.folder, name));
+            yield names.filter((key) => keyPattern.test(key));
+        }
+    }
+
+    writtenAt(key: string): Promise<null | number> {
+        return stat(this.pathOf(key)).then(
+            ({ mtimeMs }) => mtimeMs,
+            ifMissing(null),
+        );
     }
 
     pathOf(key: string): string {
@@ -55,4 +77,15 @@ async function flush(fileOrFolder: string): Promise<void> {
     } finally {
         await handle.close();
     }
+}
+
+function hasCode(error: unknown, ...codes: string[]): boolean {
+    return codes.includes((error as NodeJS.ErrnoException).code ?? "");
+}
+
+function ifMissing<T>(fallback: T): (error: unknown) => T {
+    return (error) => {
+        if (hasCode(error, "ENOENT")) return fallback;
+        throw error;
+    };
 }

@@ -35,10 +35,13 @@ export async function webApp(
 ): Promise<void> {
     await app.register(fastifyStatic, {
         cacheControl: false,
+        // Fonts keep their path from the package manager, which has a dot folder in it.
+        dotfiles: "allow",
         globIgnore: ["**/*.{br,gz}"],
         index: false,
         preCompressed: true,
         root: folder,
+        serveDotFiles: true,
         setHeaders,
         wildcard: false,
     });
