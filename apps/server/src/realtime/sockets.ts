@@ -3,6 +3,8 @@ import type { RoomState } from "./feeds";
 import type { SocketServer, UserSocket } from "./rooms";
 import type { Server as HttpServer } from "node:http";
 
+import { finished } from "node:stream/promises";
+
 import { Server } from "socket.io";
 
 import { identify } from "../auth/sessions";
@@ -13,6 +15,8 @@ import { SendQueue } from "../messages/send-queue";
 import { joinCluster } from "./cluster";
 import { eventListeners } from "./events";
 import { orgRoom, sessionRoom, userRoom } from "./rooms";
+
+const hangUpGraceMs = 1000;
 
 export function createSocketServer(http: HttpServer): SocketServer {
     return new Server(http, {
@@ -48,6 +52,7 @@ export function serveSockets(
 
     return async () => {
         await sends.close();
+        await Promise.all(Array.from(io.sockets.sockets.values(), hangUp));
         await io.close();
         await leaveCluster?.();
     };
@@ -77,4 +82,12 @@ async function admit(
         throw new Refusal("session_expired");
     for (const room of rooms)
         announcer.feeds.seat(socket, { ...room, orgId: caller.orgId });
+}
+
+/** Lets the last acks out, without waiting long for a phone that has gone to sleep. The client reconnects by itself. */
+async function hangUp({ conn, request }: UserSocket): Promise<void> {
+    conn.close();
+    await finished(request.socket, {
+        signal: AbortSignal.timeout(hangUpGraceMs),
+    }).catch(() => request.socket.destroy());
 }
