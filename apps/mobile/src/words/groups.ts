@@ -7,6 +7,8 @@ export const groups = {
     add: {
         alreadyIn: "In the group",
         confirm: (count: number): string => `Add ${people(count)}`,
+        discard: "The people you picked have not been added yet.",
+        discardTitle: "Discard your selection?",
         done: (count: number): string => `${people(count)} added`,
         everyoneIn:
             "All your colleagues are in this group. An admin can invite more under Settings.",
@@ -17,6 +19,10 @@ export const groups = {
             "They will see the earlier messages and files that you can see.",
         historyUnavailable:
             "They will see messages from now on. Only a member can share earlier ones.",
+        names: (names: string[], others: number): string =>
+            others > 0
+                ? `${names.join(", ")} and ${others} more`
+                : names.join(", "),
         question: (group: string): string => `Add to “${group}”`,
         title: "Add members",
     },
@@ -32,14 +38,15 @@ export const groups = {
         title: "Name the group",
     },
     info: {
-        addDescription: "Add a description",
-        allMembers: (count: number): string => `All ${count} members`,
+        allMembers: (count: number): string => `See all ${count}`,
         chat: "Chat",
         deactivated: "This account has been deactivated.",
         edit: "Edit name and description",
         editTitle: "Edit group",
         gone: "You are not in this chat, or it no longer exists.",
         goneTitle: "Chat not available",
+        invited:
+            "Invited, and has not signed in yet. Messages will be waiting.",
         memberCount: (count: number): string =>
             count === 1 ? "1 member" : `${count} members`,
         members: "Members",
@@ -55,12 +62,13 @@ export const groups = {
     },
     leave: {
         action: "Leave group",
-        archives: "You are the last member, so the group will be archived.",
         done: (group: string): string => `You left “${group}”`,
         loses: "You will lose its messages and files, and only the owner or an admin can add you again.",
         title: (group: string): string => `Leave “${group}”?`,
     },
     member: {
+        archives:
+            "Nobody else is in the group, so it will be archived and its messages can no longer be opened.",
         makeOwner: "Make owner",
         makeOwnerMessage: (name: string): string =>
             `${name} will be able to rename the group, and to add and remove members.`,

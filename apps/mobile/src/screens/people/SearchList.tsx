@@ -1,13 +1,13 @@
 import type { LegendListRef } from "@legendapp/list/react-native";
-import type { UseQueryResult } from "@tanstack/react-query";
 import type { ComponentProps, ReactElement, ReactNode } from "react";
 
 import { LegendList } from "@legendapp/list/react-native";
 import { useEffect, useRef } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
-import { ErrorState, LoadingState, SearchField } from "../../components";
+import { SearchField } from "../../components";
 import { space } from "../../theme";
+import { Unloaded } from "./Unloaded";
 
 interface Props<Item> {
     /** Shown when `source` has loaded and there are no items. */
@@ -20,7 +20,7 @@ interface Props<Item> {
     keyOf: (item: Item) => string;
     renderItem: (item: Item) => ReactNode;
     search: ComponentProps<typeof SearchField>;
-    source: Pick<UseQueryResult, "data" | "error" | "refetch">;
+    source: ComponentProps<typeof Unloaded>["source"];
 }
 
 const rowHeight = 68;
@@ -71,17 +71,6 @@ export function SearchList<Item>({
                 style={styles.list}
             />
         </>
-    );
-}
-
-/** Stands in for data that has not come yet. */
-export function Unloaded({ source }: Pick<Props<never>, "source">): ReactNode {
-    if (!source.error) return <LoadingState />;
-    return (
-        <ErrorState
-            message={source.error.message}
-            onRetry={() => void source.refetch()}
-        />
     );
 }
 

@@ -4,9 +4,8 @@ import type { ReactNode } from "react";
 import { useClient, usePeople, usePerson } from "@care-chat/core/react";
 import { namesakeIds } from "@care-chat/core/roster";
 
-import { Tag } from "../../components";
+import { PersonAvatar, Tag } from "../../components";
 import { words } from "../../words";
-import { PersonAvatar } from "./PersonAvatar";
 
 interface PersonContent {
     description: string;

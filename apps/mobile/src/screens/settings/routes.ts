@@ -1,6 +1,7 @@
 import type { Routes } from "../../navigation/types";
 
 import { EditProfileScreen } from "./EditProfileScreen";
+import { forAdmins } from "./forAdmins";
 import { GroupsScreen } from "./GroupsScreen";
 import { InviteScreen } from "./InviteScreen";
 import { MembersScreen } from "./MembersScreen";
@@ -23,17 +24,17 @@ export const settingsRoutes: Routes<SettingsParams> = {
     Groups: {
         parent: "Settings",
         path: "settings/groups",
-        screen: GroupsScreen,
+        screen: forAdmins(GroupsScreen),
     },
     Invite: {
         parent: "Members",
         path: "settings/members/invite",
-        screen: InviteScreen,
+        screen: forAdmins(InviteScreen),
     },
     Members: {
         parent: "Settings",
         path: "settings/members",
-        screen: MembersScreen,
+        screen: forAdmins(MembersScreen),
     },
     Settings: { path: "settings", screen: SettingsScreen },
 };
