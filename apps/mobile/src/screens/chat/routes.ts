@@ -1,7 +1,7 @@
 import type { Routes } from "../../navigation/types";
 
 import { ChatScreen } from "./ChatScreen";
-import { ChatSearchScreen } from "./ChatSearchScreen";
+import { ChatSearchScreen } from "./search/ChatSearchScreen";
 
 export interface ChatParams {
     Chat: { conversationId: string; seq?: number };

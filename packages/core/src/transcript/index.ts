@@ -1,0 +1,11 @@
+export { actionsFor, confirmationDuty, type MessageAction } from "./actions";
+export { DraftSender } from "./draft-sender";
+export { excerptOf } from "./excerpt";
+export {
+    mentionQueryAt,
+    type MentionText,
+    mentionsIn,
+    withMention,
+} from "./mentions";
+export { countArrivals, rowsOf, type TranscriptRow, waitedSince } from "./rows";
+export { type Segment, segmentsOf } from "./segments";
