@@ -10,7 +10,10 @@ const sharedItems = 100;
 
 module.exports = {
     android: {
-        adaptiveIcon: { backgroundColor: colors.page, foregroundImage: "./assets/icon-android.png" },
+        adaptiveIcon: {
+            backgroundColor: colors.page,
+            foregroundImage: "./assets/icon-android.png",
+        },
         allowBackup: false,
         blockedPermissions: [
             "android.permission.READ_MEDIA_IMAGES",
@@ -30,7 +33,9 @@ module.exports = {
             {
                 android: {
                     // Notifee ships its Android library inside its package. Gradle resolves this from android/app.
-                    extraMavenRepos: ["../../node_modules/@notifee/react-native/android/libs"],
+                    extraMavenRepos: [
+                        "../../node_modules/@notifee/react-native/android/libs",
+                    ],
                 },
             },
         ],
@@ -71,5 +76,9 @@ module.exports = {
     slug: "care-chat",
     userInterfaceStyle: "dark",
     version,
-    web: { favicon: "./assets/icon.png", output: "single", themeColor: colors.page },
+    web: {
+        favicon: "./assets/icon.png",
+        output: "single",
+        themeColor: colors.page,
+    },
 };

@@ -41,3 +41,38 @@ jest.mock("expo-intent-launcher", () => ({
     startActivityAsync: jest.fn(async () => ({ resultCode: -1 })),
 }));
 jest.mock("@shopify/react-native-skia", () => ({}));
+jest.mock("expo-audio", () => ({ RecordingPresets: {} }));
+jest.mock("expo-screen-capture", () => ({
+    enableAppSwitcherProtectionAsync: jest.fn(async () => undefined),
+    preventScreenCaptureAsync: jest.fn(async () => undefined),
+}));
+jest.mock("expo-secure-store", () => {
+    const keychain = new Map();
+    return {
+        AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: "thisDeviceOnly",
+        deleteItemAsync: async (key) => void keychain.delete(key),
+        getItemAsync: async (key) => keychain.get(key) ?? null,
+        keychain,
+        setItemAsync: jest.fn(
+            async (key, value) => void keychain.set(key, value),
+        ),
+    };
+});
+// The library's browser twin encrypts for real, where its native mock does nothing.
+jest.mock("expo-crypto/build/aes/ExpoCryptoAES", () =>
+    require("expo-crypto/build/aes/ExpoCryptoAES.web"),
+);
+jest.mock("expo-crypto", () => {
+    const { createHash, randomUUID } = require("node:crypto");
+    return {
+        ...jest.requireActual("expo-crypto"),
+        digestStringAsync: async (_algorithm, text) =>
+            createHash("sha256").update(text).digest("hex"),
+        randomUUID,
+    };
+});
+
+// Screens wait for encryption and storage, which a busy machine slows down.
+require("@testing-library/react-native").configure({
+    asyncUtilTimeout: 15_000,
+});

@@ -24,9 +24,13 @@ function withConnectionService(config) {
     return withAndroidManifest(permitted, (mod) => {
         const name = "app.notifee.core.ForegroundService";
         AndroidConfig.Manifest.ensureToolsAvailable(mod.modResults);
-        const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+        const application = AndroidConfig.Manifest.getMainApplicationOrThrow(
+            mod.modResults,
+        );
         application.service = [
-            ...(application.service ?? []).filter(({ $ }) => $["android:name"] !== name),
+            ...(application.service ?? []).filter(
+                ({ $ }) => $["android:name"] !== name,
+            ),
             {
                 $: {
                     "android:exported": "false",
@@ -44,7 +48,10 @@ function withStatusBarIcon(config) {
     return withDangerousMod(config, [
         "android",
         async (mod) => {
-            const folder = path.join(mod.modRequest.platformProjectRoot, "app/src/main/res/drawable");
+            const folder = path.join(
+                mod.modRequest.platformProjectRoot,
+                "app/src/main/res/drawable",
+            );
             await mkdir(folder, { recursive: true });
             await writeFile(
                 path.join(folder, "notification_icon.xml"),

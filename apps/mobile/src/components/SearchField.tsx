@@ -27,6 +27,8 @@ export function SearchField({ label, ...input }: Props): ReactNode {
                 autoCapitalize="none"
                 autoComplete="off"
                 autoCorrect={false}
+                // eslint-disable-next-line @typescript-eslint/no-deprecated -- react-native-web does not know its successor.
+                blurOnSubmit={!input.onSubmitEditing}
                 enterKeyHint="search"
                 keyboardAppearance="dark"
                 onBlur={() => {

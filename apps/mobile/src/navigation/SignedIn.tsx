@@ -14,6 +14,8 @@ import { $canOpenChats, conversationIdOf, openChat } from "./actions";
 import { Navigator } from "./Navigator";
 import { signedInRoutes } from "./routes";
 
+// The share screen is a chat list itself, and a password link may be for someone else.
+const wholeWindow = ["SetPassword", "Share"];
 const atChatList = { routes: [{ name: "ChatList" }] };
 
 export function SignedIn({ atLaunch }: { atLaunch: boolean }): ReactNode {
@@ -50,9 +52,12 @@ function Panes({
     state: NavigationState;
 }): ReactNode {
     const chat = state.routes.findLast(({ name }) => name === "Chat");
+    const hasList =
+        useWideLayout() &&
+        !wholeWindow.includes(state.routes.at(-1)?.name ?? "");
     return (
         <View style={styles.panes}>
-            {useWideLayout() && (
+            {hasList && (
                 <View style={styles.list}>
                     <ChatListPane openChatId={chat && conversationIdOf(chat)} />
                 </View>

@@ -1,17 +1,16 @@
 import type { Client } from "@care-chat/core";
 
-import { isUnsent } from "@care-chat/core";
-
 import { confirm, toast } from "../../components";
 import { device } from "../../lib/device";
 import { words } from "../../words";
+import { countUnsent } from "./countUnsent";
 
 /** Signs out, after asking where that would lose something. */
 export async function signOut(
-    { outbox }: Client,
+    client: Client,
     { forgetProfile }: { forgetProfile: boolean },
 ): Promise<void> {
-    const unsent = outbox.$entries.get().filter(isUnsent).length;
+    const unsent = countUnsent(client);
     if (unsent > 0 || forgetProfile) {
         const agreed = await confirm({
             cancelLabel: words.auth.stay,

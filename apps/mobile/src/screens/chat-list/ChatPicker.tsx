@@ -1,11 +1,12 @@
 import type { Conversation } from "@care-chat/protocol";
+import type { LegendListRef } from "@legendapp/list/react-native";
 import type { ReactNode } from "react";
 
 import { useChats, usePersonLookup } from "@care-chat/core/react";
 import { foldForSearch, searchTerms } from "@care-chat/protocol";
 
 import { LegendList } from "@legendapp/list/react-native";
-import { useMemo, useState } from "react";
+import { useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import {
@@ -30,6 +31,7 @@ export function ChatPicker({ onPick, openChatId }: Props): ReactNode {
     const { data: chats, error, refetch } = useChats();
     const personOf = usePersonLookup();
     const [query, setQuery] = useState("");
+    const list = useRef<LegendListRef>(null);
 
     const matches = useMemo(() => {
         const terms = searchTerms(query);
@@ -68,7 +70,13 @@ export function ChatPicker({ onPick, openChatId }: Props): ReactNode {
             <View style={styles.top}>
                 <SearchField
                     label={words.chatList.search}
-                    onChangeText={setQuery}
+                    onChangeText={(text) => {
+                        setQuery(text);
+                        void list.current?.scrollToOffset({
+                            animated: false,
+                            offset: 0,
+                        });
+                    }}
                     value={query}
                 />
                 <Section
@@ -90,12 +98,10 @@ export function ChatPicker({ onPick, openChatId }: Props): ReactNode {
                 data={matches}
                 estimatedItemSize={76}
                 extraData={openChatId}
-                // A new search starts at its first match.
-                key={query}
-                keyboardDismissMode="on-drag"
                 keyboardShouldPersistTaps="handled"
                 keyExtractor={({ id }) => id}
                 recycleItems
+                ref={list}
                 renderItem={({ item }) => (
                     <ChatRow
                         chat={item}
@@ -104,6 +110,7 @@ export function ChatPicker({ onPick, openChatId }: Props): ReactNode {
                     />
                 )}
                 style={styles.list}
+                testID="chat-list"
             />
         </>
     );

@@ -1,0 +1,13 @@
+import type { Client } from "@care-chat/core";
+
+import { isUnsent } from "@care-chat/core";
+
+import { countUnsentRecordings } from "../voice/recorders";
+
+/** How many messages signing out, or closing the tab, would lose. */
+export function countUnsent(client: Client): number {
+    return (
+        client.outbox.$entries.get().filter(isUnsent).length +
+        countUnsentRecordings(client)
+    );
+}
