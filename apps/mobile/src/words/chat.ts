@@ -18,8 +18,8 @@ export const chat = {
         withdraw: "Withdraw",
     },
     composer: {
-        askToConfirm: "Ask to confirm",
         asking: "Everyone will be asked to confirm",
+        askToConfirm: "Ask to confirm",
         cancelEdit: "Cancel editing",
         cancelReply: "Cancel reply",
         editing: "Editing your message",

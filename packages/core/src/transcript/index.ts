@@ -3,8 +3,8 @@ export { DraftSender } from "./draft-sender";
 export { excerptOf } from "./excerpt";
 export {
     mentionQueryAt,
-    type MentionText,
     mentionsIn,
+    type MentionText,
     withMention,
 } from "./mentions";
 export { countArrivals, rowsOf, type TranscriptRow, waitedSince } from "./rows";

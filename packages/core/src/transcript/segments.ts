@@ -5,11 +5,11 @@ import { LinkifyIt } from "linkify-it";
 import { mentionSpans } from "./mentions";
 import { phoneNumbersIn } from "./phone-numbers";
 
-export type Segment = { start: number; text: string } & (
+export type Segment = (
     | { kind: "link"; url: string }
     | { kind: "mention"; userIds: string[] }
     | { kind: "plain" }
-);
+) & { start: number; text: string };
 
 const linkify = new LinkifyIt({ fuzzyLink: true });
 // Without a scheme, "5 mg.No pain" would be an address in Norway.

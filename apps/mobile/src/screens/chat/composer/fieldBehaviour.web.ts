@@ -11,7 +11,6 @@ export function keyHandlers(actions: KeyActions): object {
         onKeyPress: (event: KeyboardEvent) => {
             const action = actions[event.key];
             const isComposing =
-                // eslint-disable-next-line @typescript-eslint/no-deprecated -- see composingKeyCode
                 event.nativeEvent.isComposing ||
                 event.keyCode === composingKeyCode;
             if (!action || event.shiftKey || isComposing) return;

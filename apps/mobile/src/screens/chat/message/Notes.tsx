@@ -12,8 +12,8 @@ import { systemLine } from "../../../lib/systemLine";
 import { colors, radius, size, space } from "../../../theme";
 import { words } from "../../../words";
 import { useName } from "../useName";
-import { timeBeside } from "./Stamp";
 import { Quote } from "./Quote";
+import { timeBeside } from "./Stamp";
 
 export function SystemNote({
     event,
