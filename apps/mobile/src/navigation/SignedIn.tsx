@@ -8,6 +8,7 @@ import { StyleSheet, View } from "react-native";
 import { $tappedChatId } from "../lib/platform/alertState";
 import { useSessionGuards } from "../lib/platform/useSessionGuards";
 import { useWideLayout } from "../lib/useWideLayout";
+import { AttachmentsHost } from "../screens/attachments";
 import { ChatListPane } from "../screens/chat-list/ChatListPane";
 import { colors, size } from "../theme";
 import { $canOpenChats, conversationIdOf, openChat } from "./actions";
@@ -19,6 +20,7 @@ const wholeWindow = ["SetPassword", "Share"];
 const atChatList = { routes: [{ name: "ChatList" }] };
 
 export function SignedIn({ atLaunch }: { atLaunch: boolean }): ReactNode {
+    const canOpenChats = useStore($canOpenChats);
     useSessionGuards();
     useEffect(
         () => () => {
@@ -39,7 +41,8 @@ export function SignedIn({ atLaunch }: { atLaunch: boolean }): ReactNode {
                 }}
                 routes={signedInRoutes}
             />
-            <TappedAlert />
+            {canOpenChats && <TappedAlert />}
+            {canOpenChats && <AttachmentsHost />}
         </>
     );
 }
@@ -69,12 +72,11 @@ function Panes({
 
 function TappedAlert(): null {
     const chatId = useStore($tappedChatId);
-    const canOpen = useStore($canOpenChats);
     useEffect(() => {
-        if (!canOpen || chatId === null) return;
+        if (chatId === null) return;
         $tappedChatId.set(null);
         openChat(chatId);
-    }, [canOpen, chatId]);
+    }, [chatId]);
     return null;
 }
 
