@@ -43,9 +43,14 @@ export function openChat(conversationId: string, seq?: number): void {
         );
         const routes = [
             state.routes[0],
-            { key: open?.key, name: "Chat", params },
+            {
+                key: open?.key ?? `Chat-${conversationId}`,
+                name: "Chat",
+                params,
+            },
         ];
-        return { payload: { index: 1, routes }, type: "RESET" };
+        // A stack that keeps its own key adds to the browser's history, where a new one would replace it.
+        return { payload: { ...state, index: 1, routes }, type: "RESET" };
     });
 }
 

@@ -8,21 +8,19 @@ import { claimTab, liveTabIds } from "./tab.web";
 type Place = [tabId: string, name: string];
 
 const store = createStore("care-chat", "blobs");
-let shelf: Promise<string> | undefined;
 
-async function clearAbandonedShelves(): Promise<string> {
-    const { id } = await claimTab();
+async function ownShelf(): Promise<string> {
+    return (await claimTab()).id;
+}
+
+/** Removes what closed tabs left behind, whose keys went with them. */
+export async function sweepClosedTabs(): Promise<void> {
     const places = await keys<Place>(store);
     const live = await liveTabIds();
     await delMany(
         places.filter(([tabId]) => !live.has(tabId)),
         store,
     );
-    return id;
-}
-
-function ownShelf(): Promise<string> {
-    return (shelf ??= clearAbandonedShelves());
 }
 
 export const blobs: BlobStore = {

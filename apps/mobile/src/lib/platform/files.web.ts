@@ -1,6 +1,8 @@
 /* eslint-disable no-restricted-globals -- `fetch` is the browser's only way to read a blob: URL or to stream a download. */
 import type { Bytes, FileLabel, Files } from "@care-chat/core";
 
+import { sweepClosedTabs } from "./blobs.web";
+
 // A blob: URL shares our origin, so HTML or SVG behind one could run scripts as the user.
 const harmlessType = /^(application\/pdf|audio\/[\w-]+|image\/(jpeg|png))$/;
 
@@ -42,7 +44,7 @@ export const files: Files = {
     },
     read: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
     async sweep() {
-        await Promise.all([...ownUris].map(discard));
+        await Promise.all([...[...ownUris].map(discard), sweepClosedTabs()]);
     },
     toFormPart: (bytes, { mimeType }) =>
         Promise.resolve({
