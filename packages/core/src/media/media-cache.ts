@@ -3,7 +3,7 @@ import type { ChatAttachment } from "../messages/chat-message";
 import type { Progress } from "../outbox/delivery";
 import type { OutboxEntry, OutgoingFile } from "../outbox/entry";
 import type { OutboxStore } from "../outbox/store";
-import type { FileLabel, TemporaryFile } from "../platform";
+import type { Bytes, FileLabel, TemporaryFile } from "../platform";
 import type { Query, QueryKey, UseQueryOptions } from "@tanstack/react-query";
 
 import { hashKey } from "@tanstack/react-query";
@@ -112,14 +112,7 @@ export class MediaCache {
         const { id, messageId, sizeBytes, storageKey, thumbKey } = attachment;
         const queued =
             this.outbox.get(messageId) && (await this.outbox.readFile(id));
-        if (queued)
-            return {
-                sizeBytes,
-                uri: await this.context.platform.files.write(
-                    queued,
-                    attachment,
-                ),
-            };
+        if (queued) return this.writeCopy(queued, attachment, signal);
         if (storageKey === null) throw new Failure("not_found");
         if (size === "thumbnail")
             return this.downloadPicture(thumbKey ?? storageKey, signal);
@@ -132,6 +125,18 @@ export class MediaCache {
             .finally(() => {
                 this.$progress.setKey(id, undefined);
             });
+    }
+
+    private async writeCopy(
+        bytes: Bytes,
+        label: FileLabel,
+        signal: AbortSignal,
+    ): Promise<TemporaryFile> {
+        const { files } = this.context.platform;
+        const uri = await files.write(bytes, label);
+        // No query will name this copy, so nothing else would discard it.
+        if (signal.aborted) await files.discard(uri);
+        return { sizeBytes: bytes.length, uri };
     }
 
     private downloadPicture(

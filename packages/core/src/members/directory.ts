@@ -35,7 +35,11 @@ export class Directory {
     }
 
     refresh(): void {
-        this.context.background.run("directory", () => this.fetchChanges());
+        this.context.background.run("directory", async () => {
+            // Joins a first load that is under way, so that the whole list travels once.
+            await this.context.queryClient.query(this.query);
+            await this.fetchChanges();
+        });
     }
 
     /** For admins. */
