@@ -22,15 +22,13 @@ import { createOrganisation } from "../organisation";
 
 const server = serverForFile();
 const accept = ({ link }, displayName) =>
-    server
-        .client()
-        .call(routes.setPassword, {
-            body: {
-                displayName,
-                password: "my own password",
-                token: link.split("#token=")[1],
-            },
-        });
+    server.client().call(routes.setPassword, {
+        body: {
+            displayName,
+            password: "my own password",
+            token: link.split("#token=")[1],
+        },
+    });
 const invite = (admin, email) =>
     admin.call(routes.inviteMember, { body: { email, jobRole: "Carer" } });
 const directory = (person, query?) =>

@@ -186,11 +186,9 @@ test("a node's review makes up for every notice that it missed", async () => {
                 ),
         )
         .toEqual(new Set([direct.id, group.id]));
-    await first
-        .client()
-        .call(routes.logout, {
-            body: { refreshToken: bensTablet.refreshToken },
-        });
+    await first.client().call(routes.logout, {
+        body: { refreshToken: bensTablet.refreshToken },
+    });
     await expect.poll(() => bensTablet.socket.connected).toBe(false);
 });
 

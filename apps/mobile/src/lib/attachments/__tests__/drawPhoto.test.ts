@@ -1,3 +1,5 @@
+import { TextDecoder } from "node:util";
+
 import { turnClockwise } from "@care-chat/core/attachments";
 
 import { Skia } from "@shopify/react-native-skia";
@@ -5,7 +7,6 @@ import { JsiSkApi } from "@shopify/react-native-skia/lib/commonjs/skia/web";
 import loadCanvasKit from "canvaskit-wasm/bin/full/canvaskit";
 import { ImageManipulator } from "expo-image-manipulator";
 import { Image } from "react-native";
-import { TextDecoder } from "node:util";
 import sharp from "sharp";
 
 import { drawPhoto } from "../drawPhoto";
