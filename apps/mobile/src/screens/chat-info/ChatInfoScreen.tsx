@@ -22,6 +22,7 @@ import { SavingSwitchRow } from "../../components/SavingSwitchRow";
 import { goTo } from "../../navigation/actions";
 import { space } from "../../theme";
 import { words } from "../../words";
+import { SharedMediaSection } from "../attachments";
 import { Portrait, portraitSize } from "../people/Portrait";
 import { Unloaded } from "../people/Unloaded";
 import { ChatGone } from "./ChatGone";
@@ -58,7 +59,10 @@ export function ChatInfoScreen({
                 outline && <Group group={outline} />
             )}
             {chat ? (
-                <ChatOptions chat={chat} />
+                <>
+                    <ChatOptions chat={chat} />
+                    <SharedMediaSection conversationId={conversationId} />
+                </>
             ) : (
                 outline && <Notice icon="shield-outline" text={say.outsider} />
             )}

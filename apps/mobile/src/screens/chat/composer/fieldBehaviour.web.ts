@@ -12,6 +12,7 @@ export function keyHandlers(actions: KeyActions): object {
             const action = actions[event.key];
             const isComposing =
                 event.nativeEvent.isComposing ||
+                // eslint-disable-next-line @typescript-eslint/no-deprecated -- nothing has replaced it for this
                 event.keyCode === composingKeyCode;
             if (!action || event.shiftKey || isComposing) return;
             event.preventDefault();

@@ -58,6 +58,7 @@ export function MessageText({
         <Text
             color={isWithdrawn ? "textMuted" : "text"}
             style={[styles.text, isWithdrawn && styles.withdrawn]}
+            testID="message-text"
         >
             {isWithdrawn ? text : segments.map(draw)}
         </Text>
