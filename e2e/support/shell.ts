@@ -79,6 +79,13 @@ export async function watchBanners(
         );
 }
 
+/** Taps the oldest banner. */
+export async function tapBanner(page: Page): Promise<void> {
+    await page.evaluate(() => {
+        window.banners[0]?.onclick();
+    });
+}
+
 /** Everything that the page has stored, as text. */
 export function readStorage(
     page: Page,
