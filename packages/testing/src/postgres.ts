@@ -16,6 +16,8 @@ import { findPostgresProgram } from "./programs";
 export interface Cluster {
     /** Stops the cluster and deletes its files. */
     destroy: () => Promise<void>;
+    /** Of the process that starts all the others. */
+    pid: () => number;
     /** Starts again after `stop`, with the same data and port. */
     start: () => Promise<void>;
     /** "crash" skips the checkpoint, so the next start has to recover. */
@@ -39,6 +41,7 @@ const account = process.getuid?.() === 0 ? nobody : undefined;
 /** A throw-away cluster on loopback. Only a durable one flushes its commits to disk. */
 export async function startPostgres({
     durable = false,
+    tuning = [] as string[],
 } = {}): Promise<Cluster> {
     const folder = await mkdtemp(path.join(tmpdir(), "care-chat-postgres-"));
     if (account) await chown(folder, account.uid, account.gid);
@@ -52,6 +55,7 @@ export async function startPostgres({
         "unix_socket_directories=",
         "max_connections=300",
         `fsync=${durable ? "on" : "off"}`,
+        ...tuning,
     ];
     let server: ChildProcess | undefined;
 
@@ -96,6 +100,7 @@ export async function startPostgres({
             await stop("crash");
             await rm(folder, { force: true, recursive: true });
         },
+        pid: () => server?.pid ?? 0,
         start,
         stop,
         superuserUrl,

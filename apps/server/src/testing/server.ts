@@ -1,24 +1,18 @@
-import type { Database, DatabaseSource } from "../database/database";
+import type { DatabaseSource } from "../database/database";
 import type { LinkMail } from "../mail/letters";
 import type { ServerOptions } from "../server";
-import type { TestClient } from "./client";
-import type { NewPerson, TestOrganisation } from "./people";
-import type { Credentials, Session } from "@care-chat/protocol";
+import type { ServerAccess } from "./access";
 
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-import { routes } from "@care-chat/protocol";
 import { createDatabase } from "@care-chat/testing/postgres";
-
-import { CompiledQuery } from "kysely";
 
 import { openDatabase } from "../database/database";
 import { createLog } from "../http/log";
 import { startServer } from "../server";
-import { testClient } from "./client";
-import { insertOrganisation } from "./people";
+import { accessTo } from "./access";
 
 export type TestServerOptions = Partial<Omit<ServerOptions, "database">> & {
     /** A database that outlives this server. By default it gets a fresh one, dropped on closing. */
@@ -27,25 +21,13 @@ export type TestServerOptions = Partial<Omit<ServerOptions, "database">> & {
 
 export type SentMail = LinkMail & { purpose: "invitation" | "reset" };
 
-export interface TestServer {
-    /** Speaks the protocol with this access token, or with none. */
-    client: (accessToken?: string) => TestClient;
+export interface TestServer extends ServerAccess {
     close: () => Promise<void>;
-    /** Everyone is active and has `testPassword`. */
-    createOrganisation: (
-        people: NewPerson[],
-        name?: string,
-    ) => Promise<TestOrganisation>;
-    database: Database;
     dataDir: string;
     /** What the server has mailed, oldest first. */
     mail: SentMail[];
     /** Stops, runs `whileDown`, and starts again on the same port with the same data. */
     restart: (whileDown?: () => Promise<void>) => Promise<void>;
-    signIn: (person: Credentials) => Promise<Session & TestClient>;
-    /** Runs as the owner, past the row-level rules. Columns come back in camelCase. */
-    sql: <Row>(text: string, values?: unknown[]) => Promise<Row[]>;
-    url: string;
 }
 
 /** The real server on a free loopback port. */
@@ -77,16 +59,13 @@ export async function startTestServer({
     const { url } = server;
 
     return {
-        client: (accessToken) => testClient(url, accessToken),
+        ...accessTo(url, database),
         async close() {
             await server.close();
             await database.close();
             await fresh?.drop();
             await rm(folder, { force: true, recursive: true });
         },
-        createOrganisation: (people, name = "Test Care Home") =>
-            insertOrganisation(database, people, name),
-        database,
         dataDir: options.dataDir,
         mail,
         async restart(whileDown) {
@@ -97,21 +76,5 @@ export async function startTestServer({
                 port: Number(new URL(url).port),
             });
         },
-        async signIn({ email, password }) {
-            const session = await testClient(url).call(routes.login, {
-                body: { email, password },
-            });
-            return { ...session, ...testClient(url, session.accessToken) };
-        },
-        sql: <Row>(text: string, values: unknown[] = []) =>
-            database.asOwner(
-                async (db) =>
-                    (
-                        await db.executeQuery<Row>(
-                            CompiledQuery.raw(text, values),
-                        )
-                    ).rows,
-            ),
-        url,
     };
 }
