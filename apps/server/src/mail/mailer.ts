@@ -22,8 +22,21 @@ const timeouts = {
     socketTimeout: 10_000,
 };
 
+const thisMachine = new Set(["127.0.0.1", "[::1]", "localhost"]);
+
+/** A mailed link opens an account, and nodemailer would send it unencrypted to a server that offers no TLS. */
+export function requiringTls(smtpUrl: string): string {
+    const url = new URL(smtpUrl);
+    if (!thisMachine.has(url.hostname) && !url.searchParams.has("requireTLS"))
+        url.searchParams.set("requireTLS", "true");
+    return url.href;
+}
+
 export function smtpMailer(url: string, from: string): Mailer {
-    const transport = createTransport({ ...timeouts, url }, { from });
+    const transport = createTransport(
+        { ...timeouts, url: requiringTls(url) },
+        { from },
+    );
     return mailerOf(async ({ subject, text, to }) => {
         await transport.sendMail({ subject, text, to });
     });
