@@ -1,6 +1,7 @@
 import type { SystemEvent } from "@care-chat/protocol";
 
 import { words } from "../words";
+import { isolated } from "./textDirection";
 
 interface Cast {
     /** The system message's `senderId`. */
@@ -15,9 +16,10 @@ export function systemLine(
     { actorId, nameOf, readerId }: Cast,
 ): string {
     const lines = words.systemLines;
-    const actor = actorId === readerId ? words.common.you : nameOf(actorId);
+    const actor =
+        actorId === readerId ? words.common.you : isolated(nameOf(actorId));
     const person = (userId: string): string =>
-        userId === readerId ? lines.reader : nameOf(userId);
+        userId === readerId ? lines.reader : isolated(nameOf(userId));
 
     switch (event.type) {
         case "added": {
@@ -36,7 +38,7 @@ export function systemLine(
         }
         case "created":
         case "renamed":
-            return lines[event.type](actor, event.name);
+            return lines[event.type](actor, isolated(event.name));
         case "deactivated":
         case "succeeded":
             return lines[event.type](person(event.userId));

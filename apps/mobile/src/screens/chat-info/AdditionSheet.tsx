@@ -14,6 +14,7 @@ import {
     toast,
 } from "../../components";
 import { feel } from "../../lib/haptics";
+import { isolated } from "../../lib/textDirection";
 import { useCommand } from "../../lib/useCommand";
 import { words } from "../../words";
 
@@ -58,9 +59,13 @@ export function AdditionSheet({
 
     const named = newcomers
         .slice(0, namedAtMost)
-        .map((each) => each.displayName);
+        .map((each) => isolated(each.displayName));
     return (
-        <Sheet onClose={onClose} open title={say.question(group.name ?? "")}>
+        <Sheet
+            onClose={onClose}
+            open
+            title={say.question(isolated(group.name ?? ""))}
+        >
             <Text color="textSoft">
                 {say.names(named, newcomers.length - named.length)}
             </Text>

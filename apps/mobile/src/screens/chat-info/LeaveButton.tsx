@@ -6,6 +6,7 @@ import { useClient } from "@care-chat/core/react";
 import { useState } from "react";
 
 import { Button, confirm, toast } from "../../components";
+import { isolated } from "../../lib/textDirection";
 import { showChatList } from "../../navigation/actions";
 import { words } from "../../words";
 import { withSuccession } from "./succession";
@@ -19,7 +20,7 @@ export function LeaveButton({
 }): ReactNode {
     const { management, userId } = useClient();
     const [busy, setBusy] = useState(false);
-    const name = group.name ?? "";
+    const name = isolated(group.name ?? "");
 
     async function leave(): Promise<void> {
         const agreed = await confirm({

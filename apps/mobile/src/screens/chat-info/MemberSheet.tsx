@@ -5,6 +5,7 @@ import { useClient, useMe, usePerson } from "@care-chat/core/react";
 import { canManageGroup } from "@care-chat/protocol";
 
 import { confirm, Notice, Row, Sheet, Text } from "../../components";
+import { isolated } from "../../lib/textDirection";
 import { useCommand } from "../../lib/useCommand";
 import { openChat } from "../../navigation/actions";
 import { words } from "../../words";
@@ -25,6 +26,7 @@ export function MemberSheet({ group, member, onClose }: Props): ReactNode {
     const { userId } = member;
     const person = usePerson(userId);
     const { displayName, jobRole, status } = person ?? member;
+    const name = isolated(displayName);
     const isMe = userId === me.id;
     const manages = canManageGroup(me, group);
 
@@ -39,12 +41,12 @@ export function MemberSheet({ group, member, onClose }: Props): ReactNode {
     }
 
     async function makeOwner(): Promise<void> {
-        const rights = say.makeOwnerMessage(displayName);
+        const rights = say.makeOwnerMessage(name);
         const agreed = await confirm({
             confirmLabel: say.makeOwner,
             message:
                 group.ownerId === me.id ? `${rights} ${say.stepsDown}` : rights,
-            title: say.makeOwnerTitle(displayName),
+            title: say.makeOwnerTitle(name),
         });
         if (agreed)
             run(
@@ -59,7 +61,7 @@ export function MemberSheet({ group, member, onClose }: Props): ReactNode {
             destructive: true,
             icon: "person-remove-outline",
             message: withSuccession(say.removeMessage, group, userId),
-            title: say.removeTitle(displayName),
+            title: say.removeTitle(name),
         });
         if (agreed)
             run(() => management.removeMember(group.id, userId), onClose);

@@ -3,6 +3,7 @@ import type { Conversation, User } from "@care-chat/protocol";
 import { previewOf } from "@care-chat/protocol";
 
 import { systemLine } from "../../lib/systemLine";
+import { isolated } from "../../lib/textDirection";
 import { words } from "../../words";
 
 /** What a row says about its last message: "Ben: On my way", "Anna added Chiara". */
@@ -22,8 +23,8 @@ export function previewLine(
     const preview = previewOf(lastMessage);
     if (deleted) return preview;
     if (senderId === readerId)
-        return words.chatList.from(words.common.you, preview);
+        return words.chatList.from(words.common.you, isolated(preview));
     return type === "group"
-        ? words.chatList.from(nameOf(senderId), preview)
+        ? words.chatList.from(isolated(nameOf(senderId)), isolated(preview))
         : preview;
 }

@@ -160,7 +160,10 @@ export function PeoplePicker({
                 )}
                 search={{
                     label: words.groups.people.search,
-                    onChangeText: setQuery,
+                    onChangeText: (text) => {
+                        setRefusal(undefined);
+                        setQuery(text);
+                    },
                     onSubmitEditing: submitSearch,
                     value: query,
                 }}

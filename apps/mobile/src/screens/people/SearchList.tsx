@@ -75,7 +75,12 @@ export function SearchList<Item>({
 }
 
 const styles = StyleSheet.create({
-    content: { paddingBottom: space.sm, paddingHorizontal: space.gutter },
+    // In a browser the list takes this as plain CSS, which has no paddingHorizontal.
+    content: {
+        paddingBottom: space.sm,
+        paddingLeft: space.gutter,
+        paddingRight: space.gutter,
+    },
     list: { flex: 1 },
     row: { paddingBottom: space.sm },
     search: {

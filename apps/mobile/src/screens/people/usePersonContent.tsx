@@ -5,6 +5,7 @@ import { useClient, usePeople, usePerson } from "@care-chat/core/react";
 import { namesakeIds } from "@care-chat/core/roster";
 
 import { PersonAvatar, Tag } from "../../components";
+import { isolated } from "../../lib/textDirection";
 import { words } from "../../words";
 
 interface PersonContent {
@@ -28,7 +29,9 @@ export function usePersonContent(
         description: [jobRole, hasNamesake && listed?.email]
             .filter(Boolean)
             .join("\n"),
-        label: isMe ? words.groups.people.you(displayName) : displayName,
+        label: isMe
+            ? words.groups.people.you(isolated(displayName))
+            : displayName,
         leading: <PersonAvatar userId={userId} />,
         trailing: status === "invited" && (
             <Tag label={words.groups.people.pending} />

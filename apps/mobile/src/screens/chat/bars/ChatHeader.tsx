@@ -11,6 +11,7 @@ import {
 import { StyleSheet, View } from "react-native";
 
 import { Badge, ChatAvatar, Header, IconButton } from "../../../components";
+import { isolated } from "../../../lib/textDirection";
 import { useWideLayout } from "../../../lib/useWideLayout";
 import { goBack, goTo } from "../../../navigation/actions";
 import { words } from "../../../words";
@@ -61,8 +62,10 @@ function useSubtitle(chat: Conversation): string {
     const peer = usePerson(chat.peerId);
     if (typistIds.length > 0)
         return header.typing(
-            typistIds.map(
-                (id) => personOf(id)?.displayName ?? words.alerts.unknownSender,
+            typistIds.map((id) =>
+                isolated(
+                    personOf(id)?.displayName ?? words.alerts.unknownSender,
+                ),
             ),
         );
     if (chat.type === "group") return header.members(chat.memberCount);

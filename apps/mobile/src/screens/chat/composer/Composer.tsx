@@ -19,7 +19,7 @@ interface Props {
 }
 
 export const Composer = memo(function Composer({
-    composing: { edit, edited, focusCount },
+    composing: { edited, focusCount, returnToDraft },
     isReadOnly,
     ...props
 }: Props): ReactNode {
@@ -39,9 +39,7 @@ export const Composer = memo(function Composer({
                         isGroup={props.isGroup}
                         key={edited.id}
                         message={edited}
-                        onDone={() => {
-                            edit(undefined);
-                        }}
+                        onDone={returnToDraft}
                     />
                 </View>
             )}

@@ -17,6 +17,7 @@ import { words } from "../../../words";
 import { AttachButton } from "../../attachments";
 import { VoiceComposer } from "../../voice";
 import { ConfirmIconToggle } from "./ConfirmToggle";
+import { focusesOnOpening } from "./fieldBehaviour";
 import { isTooLong, LengthNote } from "./LengthNote";
 import { MentionPicker } from "./MentionPicker";
 import { MessageField } from "./MessageField";
@@ -49,7 +50,7 @@ export function DraftComposer({
     const labels = words.chat.composer;
 
     useEffect(() => {
-        if (focusCount > 0) field.current?.focus();
+        if (focusCount > 0 || focusesOnOpening) field.current?.focus();
     }, [focusCount]);
 
     function getDraft(): DraftContent {

@@ -2,6 +2,9 @@ import type { TextInputProps, TextStyle } from "react-native";
 
 export type KeyActions = Partial<Record<string, () => void>>;
 
+/** A phone's keyboard would cover the messages. */
+export const focusesOnOpening = false as boolean;
+
 /** A phone's field grows with its text unasked. */
 export const growing: TextStyle = {};
 

@@ -1,6 +1,8 @@
 import type { KeyActions } from "./fieldBehaviour";
 import type { KeyboardEvent } from "react";
 
+export const focusesOnOpening = matchMedia("(pointer: fine)").matches;
+
 export const growing = { fieldSizing: "content" };
 
 /** Safari ends a composition before the key that ends it, and marks that key only so. */

@@ -6,19 +6,24 @@ import { useMemo, useState } from "react";
 
 /** What a message's menu asks of the composer. */
 export interface Composing {
-    edit: (message: ChatMessage | undefined) => void;
+    edit: (message: ChatMessage) => void;
     edited: ChatMessage | undefined;
     /** Goes up whenever the draft's field should take the keyboard. */
     focusCount: number;
     replyTo: (messageId: string) => void;
+    returnToDraft: () => void;
 }
 
 export function useComposing(conversationId: string): Composing {
     const { drafts } = useClient();
     const [edited, edit] = useState<ChatMessage>();
     const [focusCount, setFocusCount] = useState(0);
-    return useMemo(
-        () => ({
+    return useMemo(() => {
+        function returnToDraft(): void {
+            edit(undefined);
+            setFocusCount((count) => count + 1);
+        }
+        return {
             edit,
             edited,
             focusCount,
@@ -28,9 +33,9 @@ export function useComposing(conversationId: string): Composing {
                     ...drafts.get(conversationId),
                     replyToId,
                 });
-                setFocusCount(focusCount + 1);
+                returnToDraft();
             },
-        }),
-        [conversationId, drafts, edited, focusCount],
-    );
+            returnToDraft,
+        };
+    }, [conversationId, drafts, edited, focusCount]);
 }

@@ -1,16 +1,15 @@
 import type { ReactNode } from "react";
 
-import { useSyncExternalStore } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon, Text } from "../../../components";
 import { formatDay } from "../../../lib/dates";
+import { useToday } from "../../../lib/useToday";
 import { colors, space } from "../../../theme";
 import { words } from "../../../words";
 
 export function DateSeparator({ moment }: { moment: string }): ReactNode {
-    // On a night shift, "Today" has to turn into "Yesterday" by itself.
-    const label = useSyncExternalStore(everyMinute, () => formatDay(moment));
+    const label = formatDay(moment, useToday());
     return <Divider ink="textMuted" label={label} rule="borderStrong" />;
 }
 
@@ -22,13 +21,6 @@ export function UnreadDivider(): ReactNode {
             rule="selectedOutline"
         />
     );
-}
-
-function everyMinute(onTick: () => void): () => void {
-    const timer = setInterval(onTick, 60_000);
-    return () => {
-        clearInterval(timer);
-    };
 }
 
 function Divider({
