@@ -8,7 +8,13 @@ import {
     openChat,
     test,
 } from "./support";
-import { button, chatRow, sendText, watchBanners } from "./support/shell";
+import {
+    button,
+    chatRow,
+    sendText,
+    tapBanner,
+    watchBanners,
+} from "./support/shell";
 
 test("Acceptance check 2: a direct message appears live, with a badge of 1", async ({
     createStaff,
@@ -105,7 +111,7 @@ test("Acceptance check 12: a muted chat raises the badge but no alert", async ({
     await expect.poll(banners).toEqual(["Clara – New message"]);
     await expect(page).toHaveTitle("(1) Care Chat");
 
-    await page.evaluate(() => window.banners[0].onclick());
+    await tapBanner(page);
     await expect(page).toHaveURL(`/chats/${direct.id}`);
     await expect(page).toHaveTitle("Care Chat");
 });
