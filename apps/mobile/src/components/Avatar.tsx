@@ -21,7 +21,8 @@ export function Avatar({
     photoUri,
     size = sizes.avatar,
 }: Props): ReactNode {
-    const [initial = ""] = name.trim().normalize();
+    const [initial = ""] =
+        /[\p{L}\p{N}]/u.exec(name.normalize()) ?? name.trim();
     return (
         <View
             aria-hidden

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { goBack } from "../navigation/actions";
-import { colors, size, space } from "../theme";
+import { colors, largeTextScale, size, space } from "../theme";
 import { words } from "../words";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -36,11 +36,20 @@ export function Header({
         <>
             {leading}
             <View style={styles.words}>
-                <Text numberOfLines={1} role="heading" variant="strong">
+                <Text
+                    maxFontSizeMultiplier={largeTextScale}
+                    numberOfLines={1}
+                    role="heading"
+                    variant="strong"
+                >
                     {title}
                 </Text>
                 {subtitle ? (
-                    <Text numberOfLines={1} variant="secondary">
+                    <Text
+                        maxFontSizeMultiplier={largeTextScale}
+                        numberOfLines={1}
+                        variant="secondary"
+                    >
                         {subtitle}
                     </Text>
                 ) : null}
@@ -83,5 +92,5 @@ const styles = StyleSheet.create({
     },
     heading: { alignItems: "center", flex: 1, flexDirection: "row", gap: 10 },
     inset: { paddingLeft: space.gutter },
-    words: { flex: 1 },
+    words: { flex: 1, paddingVertical: space.xs },
 });

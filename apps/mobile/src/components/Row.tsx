@@ -130,7 +130,7 @@ function RowContent({
                 </View>
             )}
             <View style={styles.words}>
-                <Text color={ink} numberOfLines={2} variant="strong">
+                <Text color={ink} variant="strong">
                     {label}
                 </Text>
                 {description ? (

@@ -35,8 +35,9 @@ export function Section({
 
 const styles = StyleSheet.create({
     heading: {
+        columnGap: space.sm,
         flexDirection: "row",
-        gap: space.sm,
+        flexWrap: "wrap",
         justifyContent: "space-between",
     },
     section: { gap: space.sm },

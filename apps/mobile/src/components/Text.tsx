@@ -4,7 +4,7 @@ import type { TextProps } from "react-native";
 
 import { Text as NativeText } from "react-native";
 
-import { colors, typography } from "../theme";
+import { colors, largeTextScale, typography } from "../theme";
 
 interface Props extends TextProps {
     centered?: boolean;
@@ -23,10 +23,14 @@ export function Text({
 }: Props): ReactNode {
     return (
         <NativeText
+            maxFontSizeMultiplier={
+                variant === "headline" ? largeTextScale : undefined
+            }
             style={[
                 typography[variant],
                 { color: colors[color] },
-                centered && { textAlign: "center" },
+                // Left to itself, a right-to-left name would stray from its avatar.
+                { textAlign: centered ? "center" : "left" },
                 style,
             ]}
             {...props}

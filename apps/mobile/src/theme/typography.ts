@@ -17,4 +17,7 @@ export const typography = {
     title: { fontSize: 18, fontWeight: "700", lineHeight: 24 },
 } as const satisfies Record<string, TextStyle>;
 
+/** Headlines and headers follow the system's text size only this far, to leave room for the content. */
+export const largeTextScale = 1.5;
+
 export type TextVariant = keyof typeof typography;
