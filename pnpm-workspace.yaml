@@ -80,6 +80,7 @@ catalog:
     expo-secure-store: ~57.0.4
     expo-share-intent: 8.0.1
     expo-sharing: ~57.0.27
+    expo-splash-screen: ~57.0.12
     expo-status-bar: ~57.0.1
     expo-system-ui: ~57.0.4
     fast-check: ^4.3.0
