@@ -57,7 +57,7 @@ export const attachments = {
     preview: {
         add: "Add more",
         caption: "Caption",
-        captionPlaceholder: "Add a caption",
+        captionTooLong: "Shorten the caption to send.",
         earlier: "Move earlier",
         flagged: (count: number): string =>
             `Remove the ${count === 1 ? "marked file" : `${count} marked files`} to send.`,
@@ -75,6 +75,7 @@ export const attachments = {
         send: "Send",
         show: (name: string, position: string, note?: string): string =>
             [name, position, note].filter(Boolean).join(", "),
+        showFlagged: "Show",
         title: "Preview",
         to: (chat: string): string => `To ${chat}`,
     },
@@ -84,6 +85,13 @@ export const attachments = {
             count === 1
                 ? "Uploading"
                 : `Uploading ${Math.min(done + 1, count)} of ${count}`,
+        stopped: {
+            cancelLabel: "Keep for later",
+            confirmLabel: "Discard",
+            message:
+                "Discard the message, or keep it unsent on this device. Photos taken with the camera here are kept nowhere else.",
+            title: "Sending stopped",
+        },
         uploading: (name: string): string => `Uploading ${name}`,
         waiting: (count: number): string =>
             `${counted(count, "item", "items")} waiting`,

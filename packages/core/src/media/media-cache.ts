@@ -25,6 +25,8 @@ export type MediaSize = "full" | "thumbnail";
 export class MediaCache {
     readonly $progress: Progress = map();
 
+    /** The sender's own photos, which stand in for their thumbnails at full size. */
+    private readonly adopted = new WeakSet<TemporaryFile>();
     private readonly context: Context;
     /** By query hash, least recently used first. */
     private readonly copies = new Map<string, TemporaryFile>();
@@ -65,7 +67,7 @@ export class MediaCache {
     ): UseQueryOptions<TemporaryFile> {
         return {
             queryFn: ({ signal }) =>
-                this.fetchAttachment(attachment, size, signal),
+                this.fetchAttachment(conversationId, attachment, size, signal),
             queryKey: keyOf(conversationId, attachment, size),
         };
     }
@@ -82,6 +84,7 @@ export class MediaCache {
         { attachments, conversationId, id }: OutboxEntry,
         files: readonly OutgoingFile[],
     ): () => void {
+        for (const file of files) this.adopted.add(file);
         const queryKeys = attachments.map((attachment, index) => {
             const queryKey = keyOf(
                 conversationId,
@@ -105,14 +108,14 @@ export class MediaCache {
     }
 
     private async fetchAttachment(
+        conversationId: string,
         attachment: ChatAttachment,
         size: MediaSize,
         signal: AbortSignal,
     ): Promise<TemporaryFile> {
-        const { id, messageId, sizeBytes, storageKey, thumbKey } = attachment;
-        const queued =
-            this.outbox.get(messageId) && (await this.outbox.readFile(id));
-        if (queued) return this.writeCopy(queued, attachment, signal);
+        const { id, sizeBytes, storageKey, thumbKey } = attachment;
+        const own = await this.readOwn(conversationId, attachment);
+        if (own) return this.writeCopy(own, attachment, signal);
         if (storageKey === null) throw new Failure("not_found");
         if (size === "thumbnail")
             return this.downloadPicture(thumbKey ?? storageKey, signal);
@@ -125,6 +128,22 @@ export class MediaCache {
             .finally(() => {
                 this.$progress.setKey(id, undefined);
             });
+    }
+
+    /** What this device has queued or just sent need not be downloaded. */
+    private async readOwn(
+        conversationId: string,
+        attachment: ChatAttachment,
+    ): Promise<Bytes | null> {
+        const { platform, queryClient } = this.context;
+        if (this.outbox.get(attachment.messageId))
+            return this.outbox.readFile(attachment.id);
+        const shown = queryClient.getQueryData<TemporaryFile>(
+            keyOf(conversationId, attachment, "thumbnail"),
+        );
+        return shown && this.adopted.has(shown)
+            ? platform.files.read(shown.uri).catch(() => null)
+            : null;
     }
 
     private async writeCopy(

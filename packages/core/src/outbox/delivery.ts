@@ -97,6 +97,7 @@ export class Delivery {
         const onProgress = (sentBytes: number): void => {
             this.$progress.setKey(id, Math.min(1, sentBytes / sizeBytes));
         };
+        onProgress(0);
         try {
             const { storageKey, thumbKey } = await uploadFile(
                 this.context,

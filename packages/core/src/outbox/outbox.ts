@@ -99,6 +99,14 @@ export class Outbox {
         this.advance(entry.conversationId);
     }
 
+    /** Halts an unsent message and keeps it as a failed one, to be retried or discarded. */
+    stop(id: string): void {
+        const entry = this.store.get(id);
+        if (!entry) return;
+        this.fail(id, new Failure("cancelled"));
+        this.abort(entry);
+    }
+
     /** Cancels or deletes an unsent message. One that had already reached the server comes back as sent. */
     async discard(id: string): Promise<void> {
         const entry = this.store.get(id);
@@ -165,13 +173,17 @@ export class Outbox {
                 },
             );
         } else {
-            this.store.update(id, () => ({
-                failure: outcome.failure.message,
-                localStatus: "failed",
-            }));
+            this.fail(id, outcome.failure);
             this.events.emit("failed", entry);
         }
         this.advance(conversationId);
+    }
+
+    private fail(id: string, { message }: Failure): void {
+        this.store.update(id, () => ({
+            failure: message,
+            localStatus: "failed",
+        }));
     }
 
     private markSent(id: string, seq: number): void {

@@ -81,8 +81,8 @@ export class OutboxStore {
                 );
             }
             // The entry is written last, so a stored one always has its files.
-            if (this.get(entry.id))
-                await vault.writeJson(entryPrefix + entry.id, entry);
+            const current = this.get(entry.id);
+            if (current) await vault.writeJson(entryPrefix + entry.id, current);
             else await this.erase(entry);
         } catch (cause) {
             this.hide(entry.id);

@@ -6,7 +6,7 @@ import { useClient } from "@care-chat/core/react";
 
 import { StyleSheet, View } from "react-native";
 
-import { Icon, Text, Touchable } from "../../../components";
+import { confirm, Icon, Text, Touchable } from "../../../components";
 import { feel } from "../../../lib/haptics";
 import { radius, space } from "../../../theme";
 import { words } from "../../../words";
@@ -26,12 +26,13 @@ export function AttachmentSet({ message, onLongPress }: Props): ReactNode {
     const photos = attachments.filter(({ kind }) => kind === "image");
     const documents = attachments.filter(({ kind }) => kind !== "image");
     const isOnItsWay = localStatus === "queued" || localStatus === "uploading";
+    const isFirstInBubble = !message.confirmation && message.replyToId === null;
     const mark = (attachment: ChatAttachment): ReactNode =>
         (isOnItsWay || localStatus === "failed") && (
             <UploadMark attachment={attachment} hasFailed={!isOnItsWay} />
         );
     return (
-        <View style={styles.set}>
+        <View style={[styles.set, isFirstInBubble && styles.first]}>
             {photos.length > 0 && (
                 <View style={styles.grid}>
                     {layOutGrid(photos).map(({ aspectRatio, photos: row }) => (
@@ -81,6 +82,15 @@ function SendingLine({ message }: { message: ChatMessage }): ReactNode {
     const { sending } = words.attachments;
     const { attachments, id, localStatus } = message;
     const uploaded = attachments.filter(({ storageKey }) => storageKey).length;
+
+    // It stops before it asks: whoever picked the wrong chat has no second to spare.
+    async function cancel(): Promise<void> {
+        feel("discard");
+        outbox.stop(id);
+        if (await confirm({ ...sending.stopped, destructive: true }))
+            await outbox.discard(id);
+    }
+
     return (
         <View style={styles.line}>
             <Text style={styles.progress} variant="secondary">
@@ -88,13 +98,9 @@ function SendingLine({ message }: { message: ChatMessage }): ReactNode {
                     ? sending.progress(uploaded, attachments.length)
                     : sending.waiting(attachments.length)}
             </Text>
-            {/* It asks nothing: whoever picked the wrong chat has no second to spare. */}
             <Touchable
                 label={sending.cancel}
-                onPress={() => {
-                    feel("discard");
-                    void outbox.discard(id);
-                }}
+                onPress={() => void cancel()}
                 style={styles.cancel}
             >
                 <Icon
@@ -111,6 +117,8 @@ function SendingLine({ message }: { message: ChatMessage }): ReactNode {
 }
 
 const gridGap = 2;
+/** Photos reach into the padding that a bubble keeps around its text. */
+const bleed = { side: 7, top: 5 };
 
 const styles = StyleSheet.create({
     cancel: {
@@ -120,13 +128,19 @@ const styles = StyleSheet.create({
         paddingLeft: space.md,
     },
     corner: { bottom: space.xs, position: "absolute", right: space.xs },
+    first: { marginTop: -bleed.top },
     grid: {
         borderRadius: radius.bubble - gridGap,
         gap: gridGap,
         overflow: "hidden",
     },
-    line: { alignItems: "center", flexDirection: "row", marginVertical: -6 },
+    line: {
+        alignItems: "center",
+        flexDirection: "row",
+        marginVertical: -6,
+        paddingHorizontal: bleed.side,
+    },
     progress: { flex: 1 },
     row: { flexDirection: "row", gap: gridGap, width: "100%" },
-    set: { gap: 6, maxWidth: "100%", width: 300 },
+    set: { gap: space.xs, marginHorizontal: -bleed.side },
 });

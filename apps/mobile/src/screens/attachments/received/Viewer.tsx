@@ -108,6 +108,7 @@ export function Viewer({
                         conversationId={conversationId}
                         isShown={page === photo}
                         isZoomed={page === photo && isZoomed}
+                        onDismiss={onClose}
                         onZoomed={setZoomed}
                         photo={page}
                         stage={stage}
@@ -147,6 +148,7 @@ function Page({
     conversationId: string;
     isShown: boolean;
     isZoomed: boolean;
+    onDismiss: () => void;
     onZoomed: (isZoomed: boolean) => void;
     photo: ViewedPhoto;
     stage: Size;

@@ -19,6 +19,8 @@ interface Props {
     /** The size of what `children` shows, before zooming. */
     content: Size;
     isZoomed: boolean;
+    /** The photo was pushed up or down, out of the way. */
+    onDismiss: () => void;
     onZoomed: (isZoomed: boolean) => void;
     stage: Size;
 }
@@ -29,6 +31,7 @@ type Zoom = Record<"scale" | "x" | "y", number>;
 const whole: Zoom = { scale: 1, x: 0, y: 0 };
 const stepScale = 2.5;
 const largestScale = 8;
+const dismissDistance = 100;
 const timing = { duration: motion.openMs };
 
 /** Pinch, double-tap and drag. `isZoomed` also follows a button or a key. */
@@ -36,6 +39,7 @@ export function Zoomable({
     children,
     content,
     isZoomed,
+    onDismiss,
     onZoomed,
     stage,
 }: Props): ReactNode {
@@ -94,6 +98,19 @@ export function Zoomable({
             .onChange(({ changeX, changeY }) => {
                 const { scale, x, y } = zoom.get();
                 zoom.set(keptInView({ scale, x: x + changeX, y: y + changeY }));
+            }),
+        Gesture.Pan()
+            .enabled(!isZoomed)
+            .maxPointers(1)
+            .activeOffsetY([-16, 16])
+            .failOffsetX([-10, 10])
+            .onChange(({ translationY }) => {
+                zoom.set({ ...whole, y: translationY });
+            })
+            .onEnd(({ translationY }, isReleased) => {
+                if (isReleased && Math.abs(translationY) > dismissDistance)
+                    scheduleOnRN(onDismiss);
+                else zoom.set(withTiming(whole, timing));
             }),
         Gesture.Tap()
             .numberOfTaps(2)
