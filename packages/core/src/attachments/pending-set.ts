@@ -90,6 +90,11 @@ export class PendingSet {
         void this.inTurn(() => this.redraw(id, edit));
     }
 
+    /** The files that would be sent, once all that was asked for so far is drawn. */
+    prepared(): Promise<OutgoingFile[]> {
+        return this.inTurn(() => filesOf(this.$items.get()));
+    }
+
     /** Waits for the preparation. Where a file is flagged or `enqueue` fails, the set stays as it is. */
     async send(
         enqueue: (files: OutgoingFile[]) => Promise<Result<unknown>>,
@@ -117,7 +122,7 @@ export class PendingSet {
         const items = this.$items.get();
         const failure = items.find((item) => item.failure)?.failure;
         if (failure) return { failure, ok: false };
-        const result = await enqueue(items.flatMap(({ file }) => file ?? []));
+        const result = await enqueue(filesOf(items));
         if (!result.ok) return result;
         this.$items.set([]);
         for (const { file, unedited } of items)
@@ -185,4 +190,8 @@ export class PendingSet {
         for (const copy of new Set(copies))
             if (copy) void attempt(() => this.tools.files.discard(copy.uri));
     }
+}
+
+function filesOf(items: readonly PendingItem[]): OutgoingFile[] {
+    return items.flatMap(({ file }) => file ?? []);
 }

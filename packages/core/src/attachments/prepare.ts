@@ -69,6 +69,8 @@ export async function prepareFile(
     const { bytes: drawn, ...size } = await tools
         .drawPhoto({ bytes, format, uri }, edit)
         .catch(unreadable);
+    // An encoder that runs out of memory gives nothing, and raises no error.
+    if (drawn.length === 0) throw new Failure("unreadable_media");
     const label = {
         fileName: jpegName(picked.fileName),
         mimeType: "image/jpeg",

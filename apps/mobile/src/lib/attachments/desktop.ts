@@ -9,7 +9,6 @@ export interface FileListeners {
 
 /** What only a browser has. Each listens until its result is called. */
 export interface Desktop {
-    askBeforeUnload: () => Stop;
     listenForFiles: (listeners: FileListeners) => Stop;
     /** By `KeyboardEvent.key`. Keys typed into a field are left to it. */
     listenForKeys: (onKey: (key: string) => void) => Stop;
@@ -18,7 +17,6 @@ export interface Desktop {
 const never = (): Stop => () => undefined;
 
 export const desktop: Desktop = {
-    askBeforeUnload: never,
     listenForFiles: never,
     listenForKeys: never,
 };

@@ -8,12 +8,6 @@ type Listeners = {
 };
 
 export const desktop: Desktop = {
-    askBeforeUnload: () =>
-        listen({
-            beforeunload(event) {
-                event.preventDefault();
-            },
-        }),
     listenForFiles: ({ onDragging, onFiles }) =>
         listen({
             dragleave(event) {

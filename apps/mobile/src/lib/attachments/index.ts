@@ -3,5 +3,5 @@ export { openDocument } from "./openDocument";
 export { pickAvatarPhoto } from "./pickAvatarPhoto";
 export { pickers } from "./pickers";
 export { recoverPhotos, withRecovery } from "./recovery";
-export type { Source } from "./sources";
+export type { Destination, Source } from "./sources";
 export { tools } from "./tools";

@@ -5,6 +5,14 @@ import { unknownType } from "@care-chat/core/attachments";
 
 export type Source = "camera" | "document" | "gallery";
 
+/** The set that a picker was opened for. */
+export interface Destination {
+    conversationId: string;
+    /** What it already holds, with every edit drawn. */
+    earlier: Promise<readonly PickedFile[]>;
+    userId: string;
+}
+
 export interface Pickers {
     /** Null where the user may not use the camera. */
     camera: () => Promise<null | PickedFile[]>;

@@ -5,7 +5,10 @@ import { Directory, File, Paths } from "expo-file-system";
 import { Image } from "expo-image";
 
 const ownFolder = "care-chat";
-const libraryFolders = [
+export const recoveryFolder = "interrupted-set";
+// These outlast a launch. All but the first are the libraries' own.
+const otherFolders = [
+    recoveryFolder,
     "Audio",
     "DocumentPicker",
     "ExpoAudio",
@@ -57,7 +60,7 @@ export const files: Files = {
     async sweep(scope) {
         for (const name of [
             ownFolder,
-            ...(scope === "all" ? libraryFolders : []),
+            ...(scope === "all" ? otherFolders : []),
         ])
             remove(new Directory(Paths.cache, name));
         if (scope === "all")
@@ -108,6 +111,6 @@ function placeFor({ fileName }: FileLabel): File {
     );
 }
 
-function remove(entry: Directory | File): void {
+export function remove(entry: Directory | File): void {
     if (entry.exists) entry.delete();
 }

@@ -1,5 +1,5 @@
 import type { Source } from "../../lib/attachments";
-import type { ComposerLink } from "./useAttaching";
+import type { ComposerLink } from "./useCaption";
 import type { ReactNode } from "react";
 
 import { offerFiles, takeOffers } from "@care-chat/core/attachments";
@@ -13,6 +13,7 @@ import {
 import { useEffect, useEffectEvent, useState } from "react";
 
 import { IconButton } from "../../components";
+import { askBeforeUnload } from "../../lib/askBeforeUnload";
 import { desktop } from "../../lib/attachments";
 import { words } from "../../words";
 import { DropHint } from "./DropHint";
@@ -56,7 +57,7 @@ function Paperclip(composer: ComposerLink): ReactNode {
         };
     }, [client, conversationId, isFocused]);
 
-    useEffect(() => (hasSet ? desktop.askBeforeUnload() : undefined), [hasSet]);
+    useEffect(() => (hasSet ? askBeforeUnload() : undefined), [hasSet]);
     usePreventRemove(hasSet, ({ data }) => {
         void attaching.leave().then((hasLeft) => {
             if (hasLeft) navigation.dispatch(data.action);
@@ -65,8 +66,11 @@ function Paperclip(composer: ComposerLink): ReactNode {
 
     // By way of an offer, so that a slow picker's files wait for this chat even if the user has moved on.
     async function pick(source: Source): Promise<void> {
-        const { userId } = client;
-        const files = await pickFrom(source, { conversationId, userId });
+        const files = await pickFrom(source, {
+            conversationId,
+            earlier: attaching.set.prepared(),
+            userId: client.userId,
+        });
         offerFiles(client, conversationId, files);
     }
 

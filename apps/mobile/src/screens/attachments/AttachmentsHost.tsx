@@ -9,7 +9,7 @@ import { recoverPhotos } from "../../lib/attachments";
 import { openChat } from "../../navigation/actions";
 import { MessageViewer } from "./received/MessageViewer";
 
-/** Mounted once for a signed-in user: shows a bubble's photos, and brings back one that Android held on to. */
+/** Mounted once for a signed-in user: shows a bubble's photos, and brings back a set that Android interrupted. */
 export function AttachmentsHost(): ReactNode {
     const client = useClient();
     useEffect(() => {

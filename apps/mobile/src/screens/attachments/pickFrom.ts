@@ -1,4 +1,4 @@
-import type { Source } from "../../lib/attachments";
+import type { Destination, Source } from "../../lib/attachments";
 import type { PickedFile } from "@care-chat/core/attachments";
 
 import { attempt } from "@care-chat/core";
@@ -11,7 +11,7 @@ import { words } from "../../words";
 /** Empty if the user cancelled, or has been told what went wrong. */
 export async function pickFrom(
     source: Source,
-    destination: { conversationId: string; userId: string },
+    destination: Destination,
 ): Promise<PickedFile[]> {
     const result = await attempt(() =>
         withRecovery<null | PickedFile[]>(destination, pickers[source]),

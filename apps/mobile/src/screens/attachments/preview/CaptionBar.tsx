@@ -1,56 +1,117 @@
 import type { Attaching } from "../useAttaching";
+import type { PendingItem } from "@care-chat/core/attachments";
 import type { ReactNode } from "react";
 
 import { useChat, useChatTitle, usePerson } from "@care-chat/core/react";
-import { codePointCount, limits } from "@care-chat/protocol";
+import { limits } from "@care-chat/protocol";
 
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Button, Counter, Notice, Text } from "../../../components";
-import { colors, size, space, typography } from "../../../theme";
+import { colors, size, space } from "../../../theme";
 import { words } from "../../../words";
+import { ConfirmIconToggle } from "../../chat/composer/ConfirmToggle";
+import { MentionPicker } from "../../chat/composer/MentionPicker";
+import { MessageField } from "../../chat/composer/MessageField";
+import { AskingStrip, ReplyStrip } from "../../chat/composer/Strips";
+import { useMentioning } from "../../chat/composer/useMentioning";
+import { fitsCaption } from "../useCaption";
 
 interface Props {
     attaching: Attaching;
     conversationId: string;
+    onShow: (item: PendingItem) => void;
 }
 
-export function CaptionBar({ attaching, conversationId }: Props): ReactNode {
-    const { caption, isSending, items, send, setCaption } = attaching;
+export function CaptionBar({
+    attaching,
+    conversationId,
+    onShow,
+}: Props): ReactNode {
+    const { caption, isSending, items } = attaching;
+    const { needsConfirmation = false, replyToId, text } = caption.content;
     const { preview } = words.attachments;
-    const flagged = items.filter(({ failure }) => failure).length;
-    const isTooLong = codePointCount(caption.text) > limits.captionLength;
+    const isGroup = useChat(conversationId).data?.type === "group";
+    const mentioning = useMentioning(caption.content, {
+        conversationId,
+        isGroup,
+        onChange: caption.write,
+    });
+    const flagged = items.filter(({ failure }) => failure);
+    const [firstFlagged] = flagged;
+    const canSend = !firstFlagged && fitsCaption(text);
+    const counter = <Counter limit={limits.captionLength} text={text} />;
+
+    function send(): void {
+        if (canSend) void attaching.send();
+    }
+
     return (
         <View style={styles.bar}>
             <View style={styles.column}>
-                {flagged > 0 && (
-                    <Notice text={preview.flagged(flagged)} tone="warning" />
+                {firstFlagged && (
+                    <Notice
+                        text={preview.flagged(flagged.length)}
+                        tone="warning"
+                    >
+                        <Button
+                            label={preview.showFlagged}
+                            onPress={() => {
+                                onShow(firstFlagged);
+                            }}
+                            style={styles.showFlagged}
+                            variant="quiet"
+                        />
+                    </Notice>
                 )}
-                <View style={styles.row}>
-                    <TextInput
-                        aria-invalid={isTooLong}
-                        aria-label={preview.caption}
-                        keyboardAppearance="dark"
-                        multiline
-                        onChangeText={(text) => {
-                            setCaption({ ...caption, text });
-                        }}
-                        placeholder={preview.captionPlaceholder}
-                        placeholderTextColor={colors.textMuted}
-                        readOnly={isSending}
-                        style={styles.input}
-                        value={caption.text}
-                    />
+                {!fitsCaption(text) && (
+                    <Notice text={preview.captionTooLong} tone="warning">
+                        {counter}
+                    </Notice>
+                )}
+                <View style={isSending && styles.inert}>
+                    <MentionPicker {...mentioning} />
+                    {replyToId !== undefined && (
+                        <ReplyStrip
+                            conversationId={conversationId}
+                            messageId={replyToId}
+                            onRemove={caption.stopReplying}
+                        />
+                    )}
+                    {needsConfirmation && <AskingStrip />}
+                    {fitsCaption(text) && (
+                        <View style={styles.counter}>{counter}</View>
+                    )}
+                    <View style={styles.row}>
+                        <MessageField
+                            accessory={
+                                isGroup && (
+                                    <ConfirmIconToggle
+                                        onChange={caption.ask}
+                                        value={needsConfirmation}
+                                    />
+                                )
+                            }
+                            label={preview.caption}
+                            mentioning={mentioning}
+                            onChangeText={(typed) => {
+                                caption.write({ text: typed });
+                            }}
+                            onEscape={caption.stopReplying}
+                            onSubmit={send}
+                            readOnly={isSending}
+                            value={text}
+                        />
+                    </View>
                 </View>
                 <View style={styles.row}>
                     <Recipient conversationId={conversationId} />
-                    <Counter limit={limits.captionLength} text={caption.text} />
                     <Button
                         busy={isSending}
-                        disabled={flagged > 0 || isTooLong}
+                        disabled={!canSend}
                         icon="arrow-up"
                         label={preview.send}
-                        onPress={() => void send()}
+                        onPress={send}
                     />
                 </View>
             </View>
@@ -96,16 +157,9 @@ const styles = StyleSheet.create({
         paddingVertical: space.sm,
         width: "100%",
     },
-    input: {
-        ...typography.body,
-        backgroundColor: colors.field,
-        borderColor: colors.control,
-        borderWidth: 1,
-        color: colors.text,
-        flex: 1,
-        maxHeight: 92,
-        padding: space.md,
-    },
+    counter: { alignItems: "flex-end" },
+    inert: { pointerEvents: "none" },
     recipient: { flex: 1 },
     row: { alignItems: "center", flexDirection: "row", gap: space.md },
+    showFlagged: { marginRight: -space.gutter },
 });

@@ -92,6 +92,7 @@ export function Preview({
                 <CaptionBar
                     attaching={attaching}
                     conversationId={conversationId}
+                    onShow={show}
                 />
             </Overlay>
             {covering?.unedited && (
