@@ -1,17 +1,61 @@
 import type { Colleague } from "./colleague";
-import type { Message } from "@care-chat/protocol";
+import type { Conversation, Message } from "@care-chat/protocol";
 import type { Locator, Page } from "@playwright/test";
 
+import { randomBytes } from "node:crypto";
+
 import { routes } from "@care-chat/protocol";
+import { markedPhoto } from "@care-chat/server/testing/photos";
 
 import { expect } from "@playwright/test";
 
+import { openChat, test as base } from "./fixtures";
 import { button } from "./shell";
 
 export interface ChosenFile {
     buffer: Buffer;
     mimeType: string;
     name: string;
+}
+
+interface Ward {
+    anna: Colleague;
+    ben: Colleague;
+    chat: Conversation;
+    /** Anna's device, with the chat open. */
+    page: Page;
+}
+
+export const test = base.extend<{ ward: Ward }>({
+    async ward({ createStaff, openApp }, use) {
+        const staff = await createStaff(["Anna", "Ben", "Chiara"]);
+        const [anna, ben] = staff as [Colleague, Colleague];
+        const chat = await ben.createGroup("Ward 3 Night", staff);
+        const page = await openApp(anna);
+        await openChat(page, "Ward 3 Night");
+        await use({ anna, ben, chat, page });
+    },
+});
+
+export async function photos(count: number): Promise<ChosenFile[]> {
+    const buffer = await markedPhoto().jpeg().toBuffer();
+    return Array.from({ length: count }, (_, index) => ({
+        buffer,
+        mimeType: "image/jpeg",
+        name: `${index + 1}.jpg`,
+    }));
+}
+
+export function pdf(name: string): ChosenFile {
+    const buffer = Buffer.concat([
+        Buffer.from("%PDF-1.4\n"),
+        randomBytes(3000),
+    ]);
+    return { buffer, mimeType: "application/pdf", name };
+}
+
+export function namesIn({ attachments }: Message): string[] {
+    return attachments.map(({ fileName }) => fileName);
 }
 
 export function previewOf(page: Page): Locator {
@@ -79,4 +123,25 @@ export async function expectPictures(
                 ).length,
         );
     await expect.poll(loaded).toBe(count);
+}
+
+type Shares = [x: number, y: number];
+
+/** Between two points, each given as shares of the element's width and height. */
+export async function drag(
+    element: Locator,
+    from: Shares,
+    to: Shares,
+): Promise<void> {
+    const box = await element.boundingBox();
+    if (!box) throw new Error("There is nothing to drag over.");
+    const at = ([x, y]: Shares): Shares => [
+        box.x + x * box.width,
+        box.y + y * box.height,
+    ];
+    const { mouse } = element.page();
+    await mouse.move(...at(from));
+    await mouse.down();
+    await mouse.move(...at(to), { steps: 8 });
+    await mouse.up();
 }

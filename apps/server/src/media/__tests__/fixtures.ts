@@ -8,52 +8,10 @@ import {
     Mp4OutputFormat,
     Output,
 } from "mediabunny";
-import sharp from "sharp";
 
 import { uploadFile } from "../../testing/upload";
 
-export const secret = "taken at 12 Secret Lane";
-
-/** White, with a red top left quarter, so that any turn or mirroring shows. */
-export function markedPhoto(width = 600, height = 400) {
-    return sharp(
-        Buffer.from(
-            `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
-            <rect width="100%" height="100%" fill="white"/><rect width="50%" height="50%" fill="red"/></svg>`,
-        ),
-    );
-}
-
-export function withPosition(image) {
-    return image.withExif({
-        IFD0: { ImageDescription: secret },
-        IFD3: { GPSLatitude: "51/1 30/1 0/1", GPSLatitudeRef: "N" },
-    });
-}
-
-/** The colours of the four quarters in reading order, and whether any metadata is left. */
-export async function examine(jpeg) {
-    const { exif, format, height, icc, iptc, space, width, xmp } =
-        await sharp(jpeg).metadata();
-    const pixels = await sharp(jpeg)
-        .resize(2, 2, { fit: "fill", kernel: "nearest" })
-        .raw()
-        .toBuffer();
-    const quarters = [0, 3, 6, 9].map((at) => {
-        if (pixels[at] < 128) return "dark";
-        return pixels[at + 1] < 128 ? "red" : "white";
-    });
-    const hasMetadata =
-        Boolean(exif ?? icc ?? iptc ?? xmp) || jpeg.includes(secret);
-    return { format, hasMetadata, height, quarters, space, width };
-}
-
-export const cleanPhoto = {
-    format: "jpeg",
-    hasMetadata: false,
-    quarters: ["red", "white", "white", "white"],
-    space: "srgb",
-};
+export * from "../../testing/photos";
 
 /** Silent packets in an MP4 container. */
 export async function recording(codec, seconds) {

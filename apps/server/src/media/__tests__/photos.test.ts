@@ -14,6 +14,7 @@ import {
     rowOf,
     secret,
     storedKeys,
+    turnedPhoto,
     upload,
     withPosition,
 } from "./fixtures";
@@ -33,27 +34,10 @@ async function roundTrip(content, fields = { kind: "image" }) {
     };
 }
 
-test.each([
-    [1, 0, false],
-    [2, 0, true],
-    [3, 180, false],
-    [4, 180, true],
-    [5, 270, true],
-    [6, 270, false],
-    [7, 90, true],
-    [8, 90, false],
-])(
+test.each([1, 2, 3, 4, 5, 6, 7, 8])(
     "orientation %i comes out upright, thumbnail too",
-    async (orientation, angle, isMirrored) => {
-        const mirrored = await markedPhoto(1800, 1200)
-            .flop(isMirrored)
-            .png()
-            .toBuffer();
-        const jpeg = await sharp(mirrored)
-            .rotate(angle)
-            .withMetadata({ orientation })
-            .jpeg()
-            .toBuffer();
+    async (orientation) => {
+        const jpeg = await turnedPhoto(orientation);
         const { photo, row, thumbnail } = await roundTrip(jpeg);
         expect(await examine(photo)).toEqual({
             ...cleanPhoto,
