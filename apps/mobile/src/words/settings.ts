@@ -5,6 +5,8 @@ export const settings = {
     admin: "Organisation",
     alerts: {
         allow: "Allow alerts on this device",
+        battery: "Alerts may come late",
+        batteryHint: "Turn off battery optimisation for Care Chat",
         blocked:
             "Alerts are turned off for Care Chat in this device's or browser's settings.",
         direct: "Direct messages",
@@ -55,6 +57,8 @@ export const settings = {
         send: (count: number): string =>
             count > 1 ? `Send ${count} invitations` : "Send invitation",
         title: "Invite colleagues",
+        unreadable: (count: number): string =>
+            `${counted(count, "entry", "entries")} without a valid address`,
     },
     members: {
         admin: "Admin",

@@ -8,26 +8,38 @@ export interface AddressList {
 }
 
 const invisible = /\p{Default_Ignorable_Code_Point}/gu;
-const recordEnd = /[\n\r\v\f\u2028\u2029;；]/u;
-const cellEnd = /[\t,，、|]/u;
+const lineEnd = /[\n\r\v\f\u2028\u2029]+/gu;
+const cellEnd = /[\t,，、|;；]/u;
+const quotedCell = /(?<=^|[\t,;])"[^"]*"(?=$|[\t,;])/gmu;
+const addressHeading = /(?<!\p{L}|\bno\s(?:e-)?)e?-?mail/iu;
 const mailLink = /mailto:([^\s?>\])]*)(?:\?[^\s>\])]*)?/giu;
 const quotedName = /["“„][^"“”„@\n]*["“”](?=\s*[<[(][^<[(\s]*@)/gu;
 // Outlook writes `Berg, Anna <anna@…>` without quotes.
-const surnameFirst = /(?<=^|[>\])],)\s*[^\p{Ll}@,.][^@,.]*,(?=[^@,]+<)/gu;
+const surnameFirst =
+    /(?<=^|[;；]|[>\])],)\s*[^\p{Ll}@,.;][^@,.;]*,(?=[^@,;]+<)/gu;
 // A word, or an address in brackets even where it holds a space.
 const word = /<[^<>]*>|[^\s<>[\]()]+/gu;
-const wrapping = /^[<"'“”„‘’«»•·*–-]+|[>"'“”‘’«».:!?]+$/gu;
+const wrapping = /^(?:[\w-]+:)?[<"'`“”„‘’«»•·*–-]*|[>"'`“”‘’«»*.:!?]+$/gu;
 const filler = /^(?:and|or|\P{L}*)$/u;
 const domainLike = /\p{L}\.\p{L}{2}/u;
 
 /** Reads a list as mail programs, spreadsheets and people write it. Names beside an address are passed over. */
 export function parseAddresses(text: string): AddressList {
-    const pieces = text
+    const lines = text
         .replace(invisible, "")
         .replace(mailLink, "$1")
         .replace(quotedName, "")
-        .split(recordEnd)
-        .flatMap(cellsOf)
+        .replace(quotedCell, (cell) => cell.replace(lineEnd, " "))
+        .split(lineEnd);
+    const bodyStart = headingOf(lines) + 1;
+    const isTable = bodyStart > 0 || hasOneAddressPerRow(lines);
+    const pieces = lines
+        .slice(bodyStart)
+        .flatMap((line) =>
+            isTable || line.includes("\t")
+                ? cellsOfRow(line)
+                : line.replace(surnameFirst, "").split(cellEnd),
+        )
         .flatMap(piecesOf);
     const addresses = new Set<string>();
     const unreadable = new Set<string>();
@@ -39,13 +51,31 @@ export function parseAddresses(text: string): AddressList {
     return { addresses: [...addresses], unreadable: [...unreadable] };
 }
 
-function cellsOf(record: string): string[] {
-    const cells = record.replace(surnameFirst, "").split(cellEnd);
-    // A spreadsheet's row has a name, a ward and the like around its one address.
-    const isRow = record.includes("\t") && record.split("@").length === 2;
-    return isRow
-        ? cells.filter((cell) => cell.includes("@") || domainLike.test(cell))
-        : cells;
+/** The line that names a table's columns, under any title. -1 if there is none. */
+function headingOf(lines: string[]): number {
+    const first = lines.findIndex(isAddressLike);
+    return lines
+        .slice(0, Math.max(0, first))
+        .findIndex((line) => addressHeading.test(line));
+}
+
+function hasOneAddressPerRow(lines: string[]): boolean {
+    const rows = lines.filter((line) => line.includes("@"));
+    return (
+        rows.length > 1 &&
+        rows.every((row) => cellEnd.test(row) && row.split("@").length === 2)
+    );
+}
+
+/** A row has a name, a ward and the like around its address. One without an address is reported whole. */
+function cellsOfRow(row: string): string[] {
+    const cells = row.split(cellEnd);
+    const meant = cells.filter(isAddressLike);
+    return meant.length > 0 ? meant : [cells.filter(Boolean).join(" ")];
+}
+
+function isAddressLike(text: string): boolean {
+    return text.includes("@") || domainLike.test(text);
 }
 
 /** The parts of a cell that were meant as addresses, well-formed or not. */

@@ -43,7 +43,10 @@ export function InviteScreen(): ReactNode {
         resolver: zodResolver(schema),
     });
     const list = useWatch({ control, name: "list" });
-    const { addresses } = useMemo(() => parseAddresses(list), [list]);
+    const { addresses, unreadable } = useMemo(
+        () => parseAddresses(list),
+        [list],
+    );
     useLeaveQuestion(!isBlank(list));
 
     function send(): void {
@@ -106,6 +109,13 @@ export function InviteScreen(): ReactNode {
             {addresses.length > 0 && (
                 <Section title={say.found(addresses.length)}>
                     <Text variant="secondary">{addresses.join("\n")}</Text>
+                </Section>
+            )}
+            {addresses.length > 0 && unreadable.length > 0 && (
+                <Section title={say.unreadable(unreadable.length)}>
+                    <Text color="warningText" variant="secondary">
+                        {unreadable.join("\n")}
+                    </Text>
                 </Section>
             )}
             {report && (

@@ -14,6 +14,28 @@ describe("a pasted list", () => {
         ["a spreadsheet's column", `${a}\r\n${b}\r\n`],
         ["tabs", `${a}\t${b}`],
         ["a spreadsheet's rows", `Anna Berg\t${a}\tnight nurse\nBen\t${b}\t3`],
+        ["a column's heading", `Work e-mail\n${a}\n${b}`],
+        [
+            "a title and headings",
+            `Rota\n\nName\tEmail\tRole\nAnna\t${a}\tRN\nBen\t${b}\t`,
+        ],
+        [
+            "comma-separated rows",
+            `Anna Berg,${a},night nurse\n"Okafor, Ben",${b},Carer`,
+        ],
+        [
+            "semicolon-separated rows",
+            `sep=;\nName;E-Mail-Adresse\nAnna;${a}\nBen;${b}`,
+        ],
+        [
+            "a line break in a cell",
+            `"Anna\nBerg"\t${a}\nBen\t${b}\t"Ward 3\nNights"`,
+        ],
+        [
+            "a table of bars",
+            `| Name | Mail |\n|---|---|\n| Anna | \`${a}\` |\n| Ben | **${b}** |`,
+        ],
+        ["labels", `To:${a}; SMTP:${b}`],
         ["names", `Anna Berg <${a}>, ben okafor <${b}>`],
         ["names with no space", `Anna<${a}>;Ben<${b}>`],
         ["Outlook's surnames", `Berg, Anna <${a}>; Okafor, Ben (RN) <${b}>`],
@@ -59,6 +81,21 @@ describe("a pasted list", () => {
                 addresses: [a, b],
                 unreadable: [entry],
             });
+    });
+
+    it.each([
+        [`Carla Rossi\tno e-mail\nAnna\t${a}`, "Carla Rossi no e-mail"],
+        [
+            `Name,Email,Role\nCarla Rossi,,Carer\nAnna,${a},RN`,
+            "Carla Rossi Carer",
+        ],
+        [`carla.mail.example\n${a}`, "carla.mail.example"],
+        [`Ismail\n${a}`, "Ismail"],
+    ])("names the row without an address in %j", (text, entry) => {
+        expect(parseAddresses(text)).toEqual({
+            addresses: [a],
+            unreadable: [entry],
+        });
     });
 
     it("names a stray word between addresses", () => {
