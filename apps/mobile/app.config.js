@@ -41,6 +41,14 @@ module.exports = {
         ],
         ["expo-secure-store", { faceIDPermission: false }],
         [
+            "expo-splash-screen",
+            {
+                backgroundColor: colors.page,
+                image: "./assets/icon.png",
+                imageWidth: 120,
+            },
+        ],
+        [
             "expo-image-picker",
             {
                 cameraPermission:

@@ -9,7 +9,7 @@ import { markedPhoto } from "@care-chat/server/testing/photos";
 
 import { expect } from "@playwright/test";
 
-import { openChat, test as base } from "./fixtures";
+import { test as base, openChat } from "./fixtures";
 import { button } from "./shell";
 
 export interface ChosenFile {

@@ -5,6 +5,7 @@ import type {
     TestServer,
     TestSocket,
 } from "@care-chat/server/testing";
+import type { MailServer } from "@care-chat/testing/smtp";
 import type {
     BrowserContext,
     BrowserContextOptions,
@@ -14,9 +15,11 @@ import type {
 import path from "node:path";
 
 import { startTestServer } from "@care-chat/server/testing";
+import { startMailServer } from "@care-chat/testing/smtp";
 
 import { test as base, expect } from "@playwright/test";
 
+import { smtpMailer } from "../../apps/server/src/mail/mailer";
 import { asColleague } from "./colleague";
 import { openDevice } from "./devices";
 
@@ -40,7 +43,10 @@ interface Fixtures {
 
 const webDir = path.resolve(import.meta.dirname, "../../dist/web");
 
-export const test = base.extend<Fixtures, { server: TestServer }>({
+export const test = base.extend<
+    Fixtures,
+    { mail: MailServer; server: TestServer }
+>({
     async createStaff({ server }, use) {
         const sockets: TestSocket[] = [];
         await use(async (newPeople, orgName) => {
@@ -52,6 +58,15 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
         });
         for (const { socket } of sockets) socket.close();
     },
+
+    mail: [
+        async ({}, use) => {
+            const mail = await startMailServer();
+            await use(mail);
+            await mail.close();
+        },
+        { scope: "worker" },
+    ],
 
     async openApp({ openSignedOut }, use) {
         await use(async (person, options) => {
@@ -83,8 +98,9 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
     },
 
     server: [
-        async ({}, use) => {
-            const server = await startTestServer({ webDir });
+        async ({ mail }, use) => {
+            const mailer = smtpMailer(mail.url, "care-chat@home.example");
+            const server = await startTestServer({ mailer, webDir });
             await use(server);
             await server.close();
         },

@@ -2,13 +2,9 @@ import type { Locator, Page } from "@playwright/test";
 
 import { expect } from "@playwright/test";
 
-declare global {
-    interface Window {
-        banners: { isOpen: boolean; onclick: () => void; text: string }[];
-    }
-}
+const workerScope = "/share-target/";
 
-export function button(page: Page, name: RegExp | string): Locator {
+export function button(page: Locator | Page, name: RegExp | string): Locator {
     return page.getByRole("button", { exact: true, name });
 }
 
@@ -45,45 +41,55 @@ export async function enterPassword(
     await button(page, "Sign in").click();
 }
 
-/** Stands in for the system's banners, which a headless browser lacks. Reloads the page. */
+/** Allows alerts, and gives a function that reads the browser's banners. */
 export async function watchBanners(
     page: Page,
 ): Promise<() => Promise<string[]>> {
-    await page.addInitScript(() => {
-        window.banners = [];
-        class Banner {
-            static permission = "granted";
-            isOpen = true;
-            text: string;
-            constructor(...content: unknown[]) {
-                this.text = content
-                    .map((part) =>
-                        typeof part === "string" ? part : JSON.stringify(part),
-                    )
-                    .join();
-                window.banners.push(this);
-            }
-            close(): void {
-                this.isOpen = false;
-            }
-            onclick = (): void => undefined;
-        }
-        Object.assign(window, { Notification: Banner });
-    });
-    await page.reload();
+    await page.context().grantPermissions(["notifications"]);
+    await waitForWorker(page);
     return () =>
-        page.evaluate(() =>
-            window.banners
-                .filter(({ isOpen }) => isOpen)
-                .map(({ text }) => text),
-        );
+        page.evaluate(async (scope) => {
+            const worker = await navigator.serviceWorker.getRegistration(scope);
+            const banners = (await worker?.getNotifications()) ?? [];
+            return banners.map(({ body, title }) => title + body).sort();
+        }, workerScope);
 }
 
-/** Taps the oldest banner. */
+/** Taps the only banner. */
 export async function tapBanner(page: Page): Promise<void> {
-    await page.evaluate(() => {
-        window.banners[0]?.onclick();
-    });
+    await page.context().serviceWorkers()[0]?.evaluate(`
+        registration.getNotifications().then(([notification]) => {
+            const tap = new NotificationEvent("notificationclick", { notification });
+            // Only the system's own event may keep a worker alive, or bring a window forward.
+            tap.waitUntil = (work) => work.catch(() => {});
+            dispatchEvent(tap);
+        })`);
+}
+
+export async function waitForWorker(page: Page): Promise<void> {
+    const state = (): Promise<string | undefined> =>
+        page.evaluate(async (scope) => {
+            const worker = await navigator.serviceWorker.getRegistration(scope);
+            return worker?.active?.state;
+        }, workerScope);
+    await expect.poll(state).toBe("activated");
+}
+
+/** A driven browser reports every tab as visible, so the page is told by hand. */
+export async function setInBackground(
+    page: Page,
+    isHidden: boolean,
+): Promise<void> {
+    await page.evaluate((value) => {
+        Object.defineProperties(document, {
+            hidden: { configurable: true, value },
+            visibilityState: {
+                configurable: true,
+                value: value ? "hidden" : "visible",
+            },
+        });
+        document.dispatchEvent(new Event("visibilitychange"));
+    }, isHidden);
 }
 
 /** Everything that the page has stored, as text. */

@@ -3,9 +3,8 @@ const path = require("node:path");
 const sharp = require("sharp");
 const { require: requireSource } = require("tsx/cjs/api");
 
-const { brackets, bubble, heart } = require("./shapes");
-
-const { colors } = requireSource("../src/theme/colors.ts", __filename);
+const { colors, mark } = requireSource("../src/theme/index.ts", __filename);
+const { brackets, bubble, heart } = mark;
 
 function draw(file, pixels, margin) {
     const box = [-margin, -margin, 24 + 2 * margin, 24 + 2 * margin].join(" ");

@@ -7,8 +7,12 @@ const {
     withDangerousMod,
     withPlugins,
 } = require("expo/config-plugins");
+const { require: requireSource } = require("tsx/cjs/api");
 
-const { bubble, heart } = require("../assets/shapes");
+const { bubble, heart } = requireSource(
+    "../src/theme/mark.ts",
+    __filename,
+).mark;
 
 /** What Notifee needs on Android and does not set up by itself. */
 module.exports = (config) =>

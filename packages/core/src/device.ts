@@ -141,13 +141,15 @@ export class Device {
             preferences,
             secrets,
         } = this.platform;
-        const mayResume = await mayResumeSession();
-        const [tokens, serverUrl] = await Promise.all([
+        // First, so that signing in still works where the secure store cannot be read.
+        this.$serverUrl.set(
+            (await preferences.getItem("server")) ?? defaultServerUrl,
+        );
+        const [mayResume, tokens] = await Promise.all([
+            mayResumeSession(),
             Tokens.restore(secrets),
-            preferences.getItem("server"),
             this.profiles.load(),
         ]);
-        this.$serverUrl.set(serverUrl ?? defaultServerUrl);
         void this.revocations.send();
         // The pickers' folders may hold a photo taken just before Android ended the app.
         await files.sweep(tokens ? "ours" : "all");

@@ -13,6 +13,8 @@ import path from "node:path";
 
 import { Platform } from "react-native";
 
+import { colors } from "../theme";
+
 const repository = path.join(__dirname, "../../../..");
 const copy = mkdtempSync(path.join(tmpdir(), "care-chat-prebuild-"));
 const app = path.join(copy, "apps/mobile");
@@ -83,6 +85,9 @@ function checkAndroid() {
 
     expect(read("app/src/main/res/drawable/notification_icon.xml")).toContain(
         "<vector",
+    );
+    expect(read("app/src/main/res/values/colors.xml")).toContain(
+        `"splashscreen_background">${colors.page}<`,
     );
     const [{ url }] = JSON.parse(
         /extraMavenRepos=(.*)/.exec(read("gradle.properties"))[1],

@@ -18,6 +18,12 @@ const theme = {
     colors: { ...DarkTheme.colors, background: colors.page },
 };
 
+const screenOptions = {
+    // Otherwise iOS 26 goes back on any drag to the right, such as one along a voice message.
+    fullScreenGestureEnabled: false,
+    headerShown: false,
+};
+
 interface Props {
     home: RouteName;
     /** Takes the place of the address that the app was opened at. */
@@ -51,7 +57,7 @@ export function Navigator({
             <Layers>
                 <Stack.Navigator
                     initialRouteName={home}
-                    screenOptions={{ headerShown: false }}
+                    screenOptions={screenOptions}
                     {...(layout && { layout })}
                 >
                     {Object.entries(routes).map(([name, { screen }]) => (

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useStore } from "@nanostores/react";
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { $tappedChatId } from "../lib/platform/alertState";
 import { useSessionGuards } from "../lib/platform/useSessionGuards";
@@ -58,14 +59,19 @@ function Panes({
     const hasList =
         useWideLayout() &&
         !wholeWindow.includes(state.routes.at(-1)?.name ?? "");
+    // With a provider of its own, a pane keeps clear only of the edges that it touches.
     return (
         <View style={styles.panes}>
             {hasList && (
                 <View style={styles.list}>
-                    <ChatListPane openChatId={chat && conversationIdOf(chat)} />
+                    <SafeAreaProvider>
+                        <ChatListPane
+                            openChatId={chat && conversationIdOf(chat)}
+                        />
+                    </SafeAreaProvider>
                 </View>
             )}
-            <View style={styles.screen}>{children}</View>
+            <SafeAreaProvider>{children}</SafeAreaProvider>
         </View>
     );
 }
@@ -87,5 +93,4 @@ const styles = StyleSheet.create({
         width: size.listPane,
     },
     panes: { flex: 1, flexDirection: "row" },
-    screen: { flex: 1 },
 });

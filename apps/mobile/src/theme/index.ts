@@ -1,3 +1,4 @@
 export * from "./colors";
+export * from "./mark";
 export * from "./metrics";
 export * from "./typography";

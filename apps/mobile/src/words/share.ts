@@ -1,6 +1,7 @@
 import { shareLifetimeMinutes } from "@care-chat/core/share";
 
 export const share = {
+    cancel: "Cancel sharing",
     files: (count: number): string => `${count} files`,
     nothing: {
         hint: `A share waits here for ${shareLifetimeMinutes} minutes. Share it again from the other app.`,
@@ -12,4 +13,6 @@ export const share = {
     text: "Text",
     title: "Share to a chat",
     unnamedFile: "Shared file",
+    unreadable:
+        "Nothing readable came from the other app. Save it there, then attach it in a chat.",
 } as const;

@@ -44,8 +44,9 @@ export class PendingShare {
         });
     }
 
-    receive(share: Share): void {
-        if (share.files.length === 0 && share.text.trim() === "") return;
+    /** False if there is nothing in it. */
+    receive(share: Share): boolean {
+        if (share.files.length === 0 && share.text.trim() === "") return false;
         this.cancel();
         const session = this.$session.get();
         this.ownerId =
@@ -55,6 +56,7 @@ export class PendingShare {
         }, remainingMs(share));
         if (remainingMs(share) > 0) this.$share.set(share);
         else this.discard(share);
+        return true;
     }
 
     /** Files go to the chat's preview, with any text as their caption; text alone joins its draft. */

@@ -1,8 +1,16 @@
 import type { ReactNode } from "react";
 
 import { useStore } from "@nanostores/react";
+import { NavigationContext } from "@react-navigation/native";
 import { atom } from "nanostores";
-import { useId, useLayoutEffect, useRef } from "react";
+import {
+    use,
+    useCallback,
+    useId,
+    useLayoutEffect,
+    useRef,
+    useSyncExternalStore,
+} from "react";
 import { StyleSheet, View } from "react-native";
 
 import { KeyboardSpace } from "../KeyboardSpace";
@@ -23,7 +31,28 @@ const $layers = atom<ReadonlyMap<string, LayerProps>>(new Map());
  * Shows its children over the whole window while it is mounted. It is no native
  * modal, since iOS can show neither a picker nor a second modal beside one.
  */
-export function Layer(props: LayerProps): null {
+export function Layer(props: LayerProps): ReactNode {
+    // An alert or a share can open another screen, which a layer left open must not cover.
+    const screen = use(NavigationContext);
+    const isInFront = useSyncExternalStore(
+        useCallback(
+            (onChange: () => void) => {
+                const stops = [
+                    screen?.addListener("focus", onChange),
+                    screen?.addListener("blur", onChange),
+                ];
+                return () => {
+                    for (const stop of stops) stop?.();
+                };
+            },
+            [screen],
+        ),
+        () => screen?.isFocused() ?? true,
+    );
+    return isInFront && <ShownLayer {...props} />;
+}
+
+function ShownLayer(props: LayerProps): null {
     const id = useId();
     // A layout effect reaches the host within the same keystroke, so fields lose no input.
     useLayoutEffect(() => {

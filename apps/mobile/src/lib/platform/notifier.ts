@@ -5,6 +5,8 @@ import type {
     NotificationSettings,
 } from "@notifee/react-native";
 
+import { attempt } from "@care-chat/core";
+
 import notifee, {
     AndroidForegroundServiceType,
     AndroidImportance,
@@ -16,7 +18,11 @@ import { Platform } from "react-native";
 
 import { colors } from "../../theme";
 import { words } from "../../words";
-import { $alertPermission, $tappedChatId } from "./alertState";
+import {
+    $alertPermission,
+    $isSavingBattery,
+    $tappedChatId,
+} from "./alertState";
 import { $foreground } from "./system";
 
 const kinds: Alert["kind"][] = ["message", "notSent"];
@@ -27,7 +33,9 @@ const androidLook = {
     visibility: AndroidVisibility.PRIVATE,
 };
 
+const isAndroid = Platform.OS === "android";
 let isRunning = false;
+let isFirstSession = true;
 
 // Notifee wants these before any screen exists. The service has no work but to keep the app alive.
 notifee.registerForegroundService(() => new Promise(() => undefined));
@@ -36,14 +44,21 @@ notifee.onBackgroundEvent((event) => {
     handleEvent(event);
     return Promise.resolve();
 });
-// The user may come back from the system's settings.
-$foreground.listen(() => {
+$foreground.listen((isForeground) => {
+    if (!isForeground) return;
+    // The user may come back from the system's settings.
     void notifee.getNotificationSettings().then(notePermission);
+    // Android ends the service without a word when it runs short of memory.
+    void attempt(stayConnected);
 });
 
 export async function askForAlerts(): Promise<void> {
     notePermission(await notifee.requestPermission());
 }
+
+export const openBatterySettings = isAndroid
+    ? () => notifee.openBatteryOptimizationSettings()
+    : null;
 
 export const notifier: Notifier = {
     async dismiss(conversationId) {
@@ -68,11 +83,15 @@ export const notifier: Notifier = {
     },
     async start() {
         isRunning = true;
-        if (Platform.OS === "android") await stayConnected();
+        // On Android, a tap that launched the app raises no event. It is not for whoever signs in later.
+        if (isAndroid && isFirstSession)
+            noteTap((await notifee.getInitialNotification())?.notification);
+        await attempt(stayConnected);
         await askForAlerts();
     },
     async stop() {
         isRunning = false;
+        isFirstSession = false;
         $tappedChatId.set(null);
         await notifee.stopForegroundService();
         await notifee.cancelAllNotifications();
@@ -80,8 +99,8 @@ export const notifier: Notifier = {
 };
 
 async function stayConnected(): Promise<void> {
-    // On Android, a tap that launched the app raises no event.
-    noteTap((await notifee.getInitialNotification())?.notification);
+    // Android refuses to start a service from the background, where swiping an alert away can launch the app.
+    if (!isAndroid || !isRunning || !$foreground.get()) return;
     const channelId = await notifee.createChannel({
         id: "connection",
         importance: AndroidImportance.LOW,
@@ -100,6 +119,7 @@ async function stayConnected(): Promise<void> {
         body: words.notifications.listening,
         id: "connection",
     });
+    $isSavingBattery.set(await notifee.isBatteryOptimizationEnabled());
 }
 
 /** A sign-out can overtake the steps before this one. */

@@ -1,12 +1,12 @@
 import type { Alert, Notifier } from "@care-chat/core";
 
 import { words } from "../../words";
+import { askWorker, serviceWorker } from "../serviceWorker.web";
 import { $alertPermission, $tappedChatId } from "./alertState";
 
-type Banners = Partial<Record<Alert["kind"], Notification>>;
-
 /** Every chat with an alert, whether or not the browser showed a banner for it. */
-const alerted = new Map<string, Banners>();
+const alerted = new Set<string>();
+let lastChange: Promise<unknown> = Promise.resolve();
 
 // The user may come back from the browser's settings.
 window.addEventListener("focus", notePermission);
@@ -17,48 +17,61 @@ export async function askForAlerts(): Promise<void> {
     notePermission();
 }
 
+export const openBatterySettings = null;
+
 export const notifier: Notifier = {
     dismiss(conversationId) {
-        clear([conversationId]);
-        return Promise.resolve();
+        alerted.delete(conversationId);
+        return change(() => closeBanners(conversationId));
     },
-    show({ conversationId, kind, text }) {
-        const banners = alerted.get(conversationId) ?? {};
-        alerted.set(conversationId, banners);
-        showCountInTitle();
-        if (notePermission() === "granted") {
-            banners[kind]?.close();
-            const banner = new Notification(text);
-            banner.onclick = () => {
-                window.focus();
-                banner.close();
-                $tappedChatId.set(conversationId);
-            };
-            banners[kind] = banner;
-        }
-        return Promise.resolve();
+
+    show(alert) {
+        alerted.add(alert.conversationId);
+        return change(() => showBanner(alert));
     },
-    start() {
+
+    async start() {
         notePermission();
-        return Promise.resolve();
+        await serviceWorker();
+        navigator.serviceWorker.onmessage = ({
+            data,
+        }: MessageEvent<string>) => {
+            $tappedChatId.set(data);
+        };
     },
-    stop() {
-        clear([...alerted.keys()]);
-        return Promise.resolve();
+
+    async stop() {
+        alerted.clear();
+        await change(() => closeBanners());
+        $tappedChatId.set(null);
     },
 };
 
-function clear(conversationIds: string[]): void {
-    for (const id of conversationIds) {
-        for (const banner of Object.values(alerted.get(id) ?? {}))
-            banner.close();
-        alerted.delete(id);
-    }
-    showCountInTitle();
+/** One after the other, so that no banner appears after the sign-out that should have closed it. */
+function change(banners: () => Promise<void>): Promise<void> {
+    document.title = words.notifications.tabTitle(alerted.size);
+    return (lastChange = lastChange.then(banners, banners));
 }
 
-function showCountInTitle(): void {
-    document.title = words.notifications.tabTitle(alerted.size);
+/** Through the service worker, as Chrome on Android refuses `new Notification`. */
+async function showBanner({
+    conversationId,
+    kind,
+    text,
+}: Alert): Promise<void> {
+    if (notePermission() !== "granted") return;
+    const options = {
+        data: { conversationId, pageId: await askWorker<string>("pageId") },
+        icon: "/icon-192.png",
+        renotify: true,
+        tag: `${conversationId}.${kind}`,
+    };
+    await (await serviceWorker()).showNotification(text, options);
+}
+
+async function closeBanners(conversationId = ""): Promise<void> {
+    for (const banner of await (await serviceWorker()).getNotifications())
+        if (banner.tag.startsWith(conversationId)) banner.close();
 }
 
 function notePermission(): NotificationPermission {

@@ -1,3 +1,4 @@
+import { randomUUID } from "expo-crypto";
 import {
     enableAppSwitcherProtectionAsync,
     preventScreenCaptureAsync,
@@ -10,8 +11,9 @@ const fullBlur = 1;
 /** Keeps chats out of the app switcher. Android can only do so by also refusing screenshots. */
 export function useSessionGuards(): void {
     useEffect(() => {
-        void (Platform.OS === "ios"
-            ? enableAppSwitcherProtectionAsync(fullBlur)
-            : preventScreenCaptureAsync());
+        if (Platform.OS === "ios")
+            void enableAppSwitcherProtectionAsync(fullBlur);
+        // The library skips a key that it has seen, though an app that its service kept alive reopens in a new window.
+        else void preventScreenCaptureAsync(randomUUID());
     }, []);
 }

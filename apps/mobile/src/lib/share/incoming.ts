@@ -29,16 +29,18 @@ export const sharedCopies: SharedCopies = {
 /** Reports each share once, whether it started the app or reached it while it ran. */
 export function useIncomingShares(onShare: (share: Share) => void): void {
     // By default the library forgets a share as soon as the app loses the focus.
-    const { hasShareIntent, resetShareIntent, shareIntent } = useShareIntent({
-        resetOnBackground: false,
-    });
+    const { error, hasShareIntent, resetShareIntent, shareIntent } =
+        useShareIntent({
+            resetOnBackground: false,
+        });
     const take = useEffectEvent((intent: ShareIntent) => {
         resetShareIntent();
         void shareOf(intent).then(onShare);
     });
     useEffect(() => {
-        if (hasShareIntent) take(shareIntent);
-    }, [hasShareIntent, shareIntent]);
+        // One that the library could not read comes through empty, so that the user hears of it.
+        if (hasShareIntent || error) take(shareIntent);
+    }, [error, hasShareIntent, shareIntent]);
 }
 
 async function shareOf(intent: ShareIntent): Promise<Share> {

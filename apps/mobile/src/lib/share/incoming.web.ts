@@ -5,7 +5,9 @@ import { unknownType } from "@care-chat/core/attachments";
 
 import { useEffect } from "react";
 
-/** What public/share-worker.js hands over. */
+import { askWorker } from "../serviceWorker.web";
+
+/** What public/service-worker.js hands over. */
 interface Parked {
     files: File[];
     sharedAt: number;
@@ -31,7 +33,7 @@ export const sharedCopies: SharedCopies = {
 /** A share to the installed web app always loads the page, so asking once is enough. */
 export function useIncomingShares(onShare: (share: Share) => void): void {
     useEffect(() => {
-        takeParked().then(
+        askWorker<Parked>("share").then(
             (parked) => {
                 if (parked) onShare(shareOf(parked));
             },
@@ -39,21 +41,6 @@ export function useIncomingShares(onShare: (share: Share) => void): void {
             () => undefined,
         );
     }, [onShare]);
-}
-
-async function takeParked(): Promise<null | Parked> {
-    const { active } = await navigator.serviceWorker.register(
-        "/share-worker.js",
-        { scope: "/share-target/" },
-    );
-    if (!active) return null;
-    const { port1: answer, port2 } = new MessageChannel();
-    active.postMessage(null, [port2]);
-    return new Promise((resolve) => {
-        answer.onmessage = ({ data }: MessageEvent<null | Parked>) => {
-            resolve(data);
-        };
-    });
 }
 
 function shareOf({ files, sharedAt, text, title, url }: Parked): Share {

@@ -6,11 +6,11 @@ import { IconButton, Screen, Text } from "../../components";
 import { goBack } from "../../navigation/actions";
 import { size, space } from "../../theme";
 import { words } from "../../words";
+import { WaitingShare } from "../share/WaitingShare";
 
 interface Props {
     canGoBack?: boolean;
     children: ReactNode;
-    footer?: ReactNode;
     headline: string;
     hint?: string | undefined;
     label?: string | undefined;
@@ -23,7 +23,6 @@ interface Props {
 export function AuthScreen({
     canGoBack = false,
     children,
-    footer,
     headline,
     hint,
     label = words.common.appName,
@@ -39,7 +38,7 @@ export function AuthScreen({
         />
     );
     return (
-        <Screen discs footer={footer} header={canGoBack && back}>
+        <Screen discs header={canGoBack && back}>
             <View style={[styles.column, !wide && styles.narrow]}>
                 <View style={styles.heading}>
                     {picture}
@@ -51,6 +50,7 @@ export function AuthScreen({
                     </Text>
                     {hint ? <Text color="textMuted">{hint}</Text> : null}
                 </View>
+                <WaitingShare />
                 {children}
             </View>
         </Screen>

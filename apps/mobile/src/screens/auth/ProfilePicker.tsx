@@ -12,6 +12,7 @@ import { words } from "../../words";
 import { AuthScreen } from "./AuthScreen";
 import { ProfileAvatar } from "./ProfileAvatar";
 
+const fewProfiles = 4;
 const leastCardWidth = 160;
 const halfGap = space.md / 2;
 
@@ -21,25 +22,17 @@ export function ProfilePicker({
     profiles: readonly SavedProfile[];
 }): ReactNode {
     const { fontScale, width } = useWindowDimensions();
-    const columns =
-        Math.floor(
-            Math.min(width, size.content) / (leastCardWidth * fontScale),
-        ) || 1;
+    const isWide = profiles.length > fewProfiles;
+    const room = Math.min(width, isWide ? size.content : size.dialog);
+    const columns = Math.min(
+        profiles.length,
+        Math.floor(room / (leastCardWidth * fontScale)) || 1,
+    );
     return (
         <AuthScreen
-            footer={
-                <Button
-                    icon="person-add-outline"
-                    label={words.auth.otherAccount}
-                    onPress={() => {
-                        goTo("OtherAccount");
-                    }}
-                    variant="secondary"
-                />
-            }
             headline={words.auth.pickerHeadline}
             hint={words.auth.pickerHint}
-            wide
+            wide={isWide}
         >
             <View style={styles.grid}>
                 {profiles.map((profile) => (
@@ -56,11 +49,7 @@ export function ProfilePicker({
                         >
                             <ProfileAvatar profile={profile} />
                             <View style={styles.names}>
-                                <Text
-                                    centered
-                                    numberOfLines={2}
-                                    variant="strong"
-                                >
+                                <Text centered variant="strong">
                                     {profile.displayName}
                                 </Text>
                                 <Text
@@ -75,6 +64,14 @@ export function ProfilePicker({
                     </View>
                 ))}
             </View>
+            <Button
+                icon="person-add-outline"
+                label={words.auth.otherAccount}
+                onPress={() => {
+                    goTo("OtherAccount");
+                }}
+                variant="secondary"
+            />
         </AuthScreen>
     );
 }
@@ -108,7 +105,7 @@ const styles = StyleSheet.create({
         borderWidth: 1,
         flexGrow: 1,
         gap: space.md,
-        paddingHorizontal: space.md,
+        paddingHorizontal: space.sm,
         paddingVertical: space.lg,
     },
     grid: { flexDirection: "row", flexWrap: "wrap", margin: -halfGap },

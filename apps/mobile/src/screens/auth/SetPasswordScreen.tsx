@@ -14,7 +14,9 @@ import { useOpeningLink } from "../../lib/useOpeningLink";
 import { goBack } from "../../navigation/actions";
 import { words } from "../../words";
 import { AuthScreen } from "./AuthScreen";
+import { Mark } from "./Mark";
 import { PasswordField } from "./PasswordField";
+import { suggestName } from "./suggestName";
 
 export function SetPasswordScreen(): ReactNode {
     // The token follows the "#", which a browser sends to no server and so to no log.
@@ -30,7 +32,7 @@ export function SetPasswordScreen(): ReactNode {
         return <NewPasswordForm link={link.value} token={token} />;
     const failure = link?.ok === false ? link.failure : undefined;
     return (
-        <AuthScreen headline={words.auth.linkHeadline}>
+        <AuthScreen headline={words.auth.linkHeadline} picture={<Mark />}>
             {token && !failure ? (
                 <LoadingState />
             ) : (
@@ -70,7 +72,7 @@ function NewPasswordForm({
         defaultValues: {
             password: "",
             token,
-            ...(isInvitation && { displayName: link.displayName }),
+            ...(isInvitation && { displayName: suggestName(link) }),
         },
         resolver: zodResolver(newPasswordSchema),
     });
@@ -96,6 +98,7 @@ function NewPasswordForm({
                     : words.auth.resetHint(link.email)
             }
             label={link.orgName}
+            picture={<Mark />}
         >
             {isInvitation && (
                 <FormField

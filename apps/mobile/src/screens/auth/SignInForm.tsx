@@ -94,6 +94,8 @@ export function SignInForm({ reason, savedEmail }: Props): ReactNode {
                         : words.auth.signIn
                 }
                 onPress={submit}
+                // Not dimmed, since the countdown has to be read.
+                style={isLocked && { opacity: 1 }}
                 variant={isLocked ? "secondary" : "main"}
             />
             <View>

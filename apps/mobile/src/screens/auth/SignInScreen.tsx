@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { words } from "../../words";
 import { AuthScreen } from "./AuthScreen";
+import { Mark } from "./Mark";
 import { SignInForm } from "./SignInForm";
 
 export function SignInScreen({
@@ -14,6 +15,7 @@ export function SignInScreen({
             canGoBack={canGoBack}
             headline={words.auth.signInHeadline}
             hint={words.auth.signInHint}
+            picture={<Mark />}
         >
             <SignInForm />
         </AuthScreen>

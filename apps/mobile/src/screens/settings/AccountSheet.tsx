@@ -23,6 +23,7 @@ export function AccountSheet({ onClose, person }: Props): ReactNode {
     const { busy, failure, run } = useCommand();
     const [mailFailed, setMailFailed] = useState(false);
     const [link, setLink] = useState<string>();
+    const [showsLink, setShowsLink] = useState(false);
     const { displayName, email, id, jobRole, status } = person;
 
     function resend(): void {
@@ -36,15 +37,19 @@ export function AccountSheet({ onClose, person }: Props): ReactNode {
         );
     }
 
+    async function copyOrShow(text: string): Promise<void> {
+        setShowsLink(!(await copyLink(text)));
+    }
+
     // Safari copies only within a tap, so a link that has just arrived may need a second one.
     function copy(): void {
-        if (link !== undefined) void copyLink(link);
+        if (link !== undefined) void copyOrShow(link);
         else
             run(
                 () => directory.renewInvitation(id, { mail: false }),
                 (invitation) => {
                     setLink(invitation.link);
-                    void copyLink(invitation.link);
+                    void copyOrShow(invitation.link);
                 },
             );
     }
@@ -90,8 +95,8 @@ export function AccountSheet({ onClose, person }: Props): ReactNode {
                         label={say.copyLink}
                         onPress={copy}
                     />
-                    {link !== undefined && (
-                        <Text selectable variant="caption">
+                    {showsLink && (
+                        <Text selectable variant="secondary">
                             {link}
                         </Text>
                     )}

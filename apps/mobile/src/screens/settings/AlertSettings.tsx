@@ -6,8 +6,11 @@ import { useStore } from "@nanostores/react";
 
 import { Button, Notice, Row, Section } from "../../components";
 import { SavingSwitchRow } from "../../components/SavingSwitchRow";
-import { $alertPermission } from "../../lib/platform/alertState";
-import { askForAlerts } from "../../lib/platform/notifier";
+import {
+    $alertPermission,
+    $isSavingBattery,
+} from "../../lib/platform/alertState";
+import { askForAlerts, openBatterySettings } from "../../lib/platform/notifier";
 import { openSystemSettings } from "../../lib/systemSettings";
 import { words } from "../../words";
 
@@ -17,6 +20,7 @@ export function AlertSettings(): ReactNode {
     const { account } = useClient();
     const me = useMe();
     const permission = useStore($alertPermission);
+    const isSavingBattery = useStore($isSavingBattery);
     return (
         <Section footnote={say.footnote} title={say.title}>
             {permission === "unasked" && (
@@ -41,6 +45,15 @@ export function AlertSettings(): ReactNode {
                         />
                     )}
                 </>
+            )}
+            {isSavingBattery && (
+                <Row
+                    chevron
+                    description={say.batteryHint}
+                    icon="battery-half-outline"
+                    label={say.battery}
+                    onPress={() => void openBatterySettings?.()}
+                />
             )}
             <SavingSwitchRow
                 icon="person-outline"

@@ -4,7 +4,6 @@ import { useStore } from "@nanostores/react";
 import { useEffect } from "react";
 
 import { toast } from "../../components";
-import { device } from "../../lib/device";
 import { $foreground } from "../../lib/platform/system";
 import { useIncomingShares } from "../../lib/share/incoming";
 import { $canOpenChats, goTo } from "../../navigation/actions";
@@ -12,7 +11,7 @@ import { words } from "../../words";
 import { pendingShare } from "./pendingShare";
 
 function receive(share: Share): void {
-    pendingShare.receive(share);
+    if (!pendingShare.receive(share)) toast(words.share.unreadable, "warning");
 }
 
 /** Receives what other apps share. Mounted once, whether or not anyone is signed in. */
@@ -20,13 +19,10 @@ export function ShareIntake(): null {
     useIncomingShares(receive);
     const share = useStore(pendingShare.$share);
     const canOpenChats = useStore($canOpenChats);
-    const isSignedOut = useStore(device.$session).status === "signedOut";
 
     useEffect(() => {
-        if (!share) return;
-        if (isSignedOut) toast(words.share.signInFirst);
-        else if (canOpenChats) goTo("Share");
-    }, [canOpenChats, isSignedOut, share]);
+        if (share && canOpenChats) goTo("Share");
+    }, [canOpenChats, share]);
 
     useEffect(
         () =>

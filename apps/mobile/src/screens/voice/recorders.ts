@@ -2,6 +2,7 @@ import type { Client } from "@care-chat/core";
 
 import { Recorder } from "@care-chat/core/voice";
 
+import { device } from "../../lib/device";
 import { microphone } from "../../lib/voice/microphone";
 import { tell } from "./tell";
 
@@ -28,6 +29,11 @@ function track(client: Client): Map<string, Recorder> {
     recorders.set(client, byChat);
     client.chats.events.on("dropped", (conversationId) => {
         byChat.get(conversationId)?.dispatch({ type: "discard" });
+    });
+    const stopWaiting = device.$session.listen(() => {
+        stopWaiting();
+        for (const recorder of byChat.values())
+            recorder.dispatch({ type: "discard" });
     });
     return byChat;
 }
