@@ -14,12 +14,11 @@ import type {
 
 import path from "node:path";
 
-import { startTestServer } from "@care-chat/server/testing";
+import { smtpMailer, startTestServer } from "@care-chat/server/testing";
 import { startMailServer } from "@care-chat/testing/smtp";
 
 import { test as base, expect } from "@playwright/test";
 
-import { smtpMailer } from "../../apps/server/src/mail/mailer";
 import { asColleague } from "./colleague";
 import { openDevice } from "./devices";
 

@@ -34,8 +34,7 @@ export interface ServerOptions {
     host: string;
     log?: FastifyBaseLogger;
     mailer: Mailer;
-    /** Other server processes share this database. */
-    multiNode?: boolean;
+
     port: number;
     /** Starts the links in mails; by default the address that the server listens on. */
     publicUrl?: string | undefined;
@@ -63,7 +62,7 @@ export async function startServer({
     host,
     log = createLog("warn"),
     mailer,
-    multiNode = false,
+
     port,
     publicUrl,
     ratePerMinute = 10_000,
@@ -102,7 +101,7 @@ export async function startServer({
     });
     if (webDir) await app.register(webApp, { folder: webDir });
 
-    const closeSockets = serveSockets(io, services, multiNode);
+    const closeSockets = await serveSockets(io, services);
     const repeat = (ms: number, chore: () => Promise<void>): NodeJS.Timeout =>
         setInterval(() => {
             chore().catch((error: unknown) => explain(error, log));

@@ -6,6 +6,7 @@ import { expect, onTestFinished, test } from "vitest";
 import { openDatabase } from "../database/database";
 import { createLog } from "../http/log";
 import { startTestServer } from "../testing";
+import { uploadFile } from "../testing/upload";
 import {
     at,
     expectContiguous,
@@ -39,6 +40,31 @@ test("nodes that start together on an empty database take turns to migrate it", 
     ]);
 });
 
+test("long lists are compressed, and files are not", async () => {
+    const server = await start();
+    const [anna] = await staff(
+        server,
+        ...Array.from({ length: 8 }, (_, n) => `Carer ${n}`),
+    );
+    const notes = "Turned at two. ".repeat(500);
+    const { storageKey } = await uploadFile(
+        { ...anna, url: server.url },
+        notes,
+        { fileName: "notes.txt" },
+    );
+    const get = (path) =>
+        fetch(server.url + path, {
+            headers: { authorization: `Bearer ${anna.accessToken}` },
+        });
+
+    const directory = await get("/members");
+    expect(directory.headers.get("content-encoding")).toBe("gzip");
+    expect((await directory.json()).items).toHaveLength(8);
+    const file = await get(`/media/${storageKey}`);
+    expect(file.headers.get("content-length")).toBe(String(notes.length));
+    expect(await file.text()).toBe(notes);
+});
+
 test("OpenAPI describes every route", async () => {
     const server = await start();
     const response = await fetch(`${server.url}/openapi.json`);
@@ -59,7 +85,7 @@ test("while Postgres is away everything is `unavailable`, and afterwards the sam
     onTestFinished(cluster.destroy);
     const options = {
         log: createLog("silent"),
-        multiNode: true,
+
         source: await createDatabase(cluster),
     };
     const [server, other] = [await start(options), await start(options)];

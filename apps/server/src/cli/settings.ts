@@ -11,7 +11,7 @@ export interface Settings {
     dataDir: string;
     host: string;
     mailFrom: string | undefined;
-    multiNode: boolean;
+
     port: number;
     publicUrl: string | undefined;
     smtpUrl: string | undefined;
@@ -45,7 +45,7 @@ const environmentSchema = z.object({
             "must look like chat@care.example or Care Chat <chat@care.example>",
         )
         .optional(),
-    MULTI_NODE: z.stringbool("must be true or false").default(false),
+
     PORT: z
         .string()
         .refine(
@@ -85,7 +85,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
         dataDir: path.resolve(data.DATA_DIR),
         host: data.HOST,
         mailFrom: data.MAIL_FROM,
-        multiNode: data.MULTI_NODE,
+
         port: data.PORT,
         publicUrl: data.PUBLIC_URL && new URL(data.PUBLIC_URL).origin,
         smtpUrl: data.SMTP_URL,

@@ -1,5 +1,5 @@
 // Roles belong to the whole Postgres cluster, so each owner gets one of its own.
-const requestRole = "left(session_user, 50) || '_request'";
+export const requestRole = "left(session_user, 50) || '_request'";
 
 /** Run on every new connection, before anything else can use it. */
 export const connectionSetup = /* sql */ `

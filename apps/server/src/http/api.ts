@@ -41,6 +41,8 @@ export function createApi(
         app,
         handle(route, handler) {
             app.route({
+                // Files go out as they are, so that ranges and download progress work.
+                ...(!route.reply && { compress: false }),
                 handler: (request, reply) =>
                     handler({
                         body: request.body,

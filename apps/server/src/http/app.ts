@@ -9,6 +9,7 @@ import type {
 
 import { errorStatus } from "@care-chat/protocol";
 
+import compress from "@fastify/compress";
 import helmet from "@fastify/helmet";
 import swagger from "@fastify/swagger";
 import Fastify, { LogController } from "fastify";
@@ -46,7 +47,7 @@ export async function createApp(
     return app;
 }
 
-/** Gives the API's scope its schemas, cache rule and OpenAPI description. */
+/** Gives the API's scope its schemas, cache rule, compression and OpenAPI description. */
 export async function prepareApiScope(scope: FastifyInstance): Promise<void> {
     scope.setValidatorCompiler(validatorCompiler);
     // Replies are typed, and the tests check each against its schema; checking again here would only cost time.
@@ -58,6 +59,10 @@ export async function prepareApiScope(scope: FastifyInstance): Promise<void> {
         if (!Number(headers["content-length"]) && !headers["transfer-encoding"])
             delete headers["content-type"];
         next();
+    });
+    await scope.register(compress, {
+        encodings: ["gzip"],
+        globalDecompression: false,
     });
     await scope.register(swagger, {
         openapi: {

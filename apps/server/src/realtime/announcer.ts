@@ -31,7 +31,7 @@ const idsPerNotice = 100;
 /** Tells sockets, on this node and on others, what has been committed. Its promises never reject. */
 export class Announcer {
     readonly feeds: Feeds;
-    /** Set when there are other nodes. */
+    /** Set where there can be other nodes. */
     tellOtherNodes: ((notice: Notice) => void) | undefined;
     readonly #database: Database;
     readonly #io: SocketServer;

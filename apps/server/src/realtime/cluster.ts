@@ -2,6 +2,9 @@ import type { Services } from "../services";
 import type { SocketServer } from "./rooms";
 import type pg from "pg";
 
+import { once } from "node:events";
+import { setImmediate as nextTurn } from "node:timers/promises";
+
 import { createAdapter } from "@socket.io/postgres-adapter";
 
 import { createPool } from "../database/database";
@@ -10,14 +13,13 @@ import { createPool } from "../database/database";
 const neverMs = 2 ** 31 - 1;
 
 /** Joins the other nodes on the same Postgres. Returns how to leave, once the socket server has closed. */
-export function joinCluster(
+export async function joinCluster(
     io: SocketServer,
-    { announcer, database, log }: Services,
-): () => Promise<void> {
-    if (!("url" in database.source))
-        throw new Error("Several nodes need a Postgres server.");
+    databaseUrl: string,
+    { announcer, log }: Services,
+): Promise<() => Promise<void>> {
     const pool = createPool({
-        connectionString: database.source.url,
+        connectionString: databaseUrl,
         connectionTimeoutMillis: 5000,
         max: 3,
     });
@@ -34,15 +36,21 @@ export function joinCluster(
             }),
         );
 
-    io.adapter(
-        createAdapter(pool, {
-            cleanupInterval: neverMs,
-            errorHandler: (error: unknown) => {
-                log.warn({ err: error }, "A notice between nodes was lost");
-            },
-        }),
-    );
+    const adapter = createAdapter(pool, {
+        cleanupInterval: neverMs,
+        errorHandler: (error: unknown) => {
+            log.warn({ err: error }, "A notice between nodes was lost");
+        },
+    });
+    // It must hold its connection before it greets the others, or it misses their answers.
+    await once(pool, "acquire");
+    await nextTurn();
+    io.adapter(adapter);
+
     io.on("notice", (notice) => void announcer.apply(notice));
-    announcer.tellOtherNodes = (notice) => io.serverSideEmit("notice", notice);
+    announcer.tellOtherNodes = (notice) =>
+        void io.sockets.adapter
+            .serverCount()
+            .then((nodes) => nodes > 1 && io.serverSideEmit("notice", notice));
     return () => pool.end();
 }

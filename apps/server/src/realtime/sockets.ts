@@ -30,12 +30,15 @@ export function createSocketServer(http: HttpServer): SocketServer {
 }
 
 /** Returns how to stop: it stores and acknowledges the sends under way, then closes the sockets. */
-export function serveSockets(
+export async function serveSockets(
     io: SocketServer,
     services: Services,
-    multiNode: boolean,
-): () => Promise<void> {
-    const leaveCluster = multiNode ? joinCluster(io, services) : undefined;
+): Promise<() => Promise<void>> {
+    const { source } = services.database;
+    const leaveCluster =
+        "url" in source
+            ? await joinCluster(io, source.url, services)
+            : undefined;
     const sends = new SendQueue(services);
 
     io.use((socket, next) => {

@@ -1,3 +1,4 @@
+export { smtpMailer } from "../mail/mailer";
 export { FileStore } from "../media/file-store";
 export type { ServerAccess } from "./access";
 export type { TestClient, TestSocket } from "./client";

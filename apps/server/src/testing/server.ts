@@ -1,4 +1,4 @@
-import type { DatabaseSource } from "../database/database";
+import type { Database, DatabaseSource } from "../database/database";
 import type { LinkMail } from "../mail/letters";
 import type { ServerOptions } from "../server";
 import type { ServerAccess } from "./access";
@@ -15,6 +15,8 @@ import { startServer } from "../server";
 import { accessTo } from "./access";
 
 export type TestServerOptions = Partial<Omit<ServerOptions, "database">> & {
+    /** Hears nothing from other nodes, and tells them nothing. */
+    isDeaf?: boolean;
     /** A database that outlives this server. By default it gets a fresh one, dropped on closing. */
     source?: DatabaseSource;
 };
@@ -32,6 +34,7 @@ export interface TestServer extends ServerAccess {
 
 /** The real server on a free loopback port. */
 export async function startTestServer({
+    isDeaf = false,
     source,
     ...overrides
 }: TestServerOptions = {}): Promise<TestServer> {
@@ -44,7 +47,7 @@ export async function startTestServer({
         return Promise.resolve();
     };
     const options: ServerOptions = {
-        database,
+        database: isDeaf ? withNoticesElsewhere(database) : database,
         dataDir: folder,
         host: "127.0.0.1",
         log: createLog("error"),
@@ -77,4 +80,12 @@ export async function startTestServer({
             });
         },
     };
+}
+
+/** Notices pass only within one database, and queries use the connections that are open already. */
+function withNoticesElsewhere(database: Database): Database {
+    const { source } = database;
+    return "url" in source
+        ? { ...database, source: { url: new URL("postgres", source.url).href } }
+        : database;
 }

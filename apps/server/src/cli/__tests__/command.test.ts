@@ -136,7 +136,7 @@ test.each([
     ["DATABASE_URL", "mysql://user:hunter2@db.example/chat"],
     ["HOST", "http://localhost"],
     ["MAIL_FROM", "Care Chat"],
-    ["MULTI_NODE", "perhaps"],
+
     ["PORT", "80a"],
     ["PORT", "70000"],
     ["PUBLIC_URL", "chat.hunter2.example"],
@@ -151,14 +151,13 @@ test.each([
 test("empty settings fall back to defaults that stay on this machine", () => {
     expect(readSettings({ HOST: "", PORT: " " })).toMatchObject({
         host: "127.0.0.1",
-        multiNode: false,
+
         port: 3000,
     });
     expect(
         readSettings({
             HOST: "::",
             MAIL_FROM: "Ward <a@care.example>",
-            MULTI_NODE: "true",
         }),
-    ).toMatchObject({ host: "::", multiNode: true });
+    ).toMatchObject({ host: "::", mailFrom: "Ward <a@care.example>" });
 });

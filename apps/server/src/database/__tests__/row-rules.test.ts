@@ -4,7 +4,14 @@ import { routes } from "@care-chat/protocol";
 
 import { PGlite } from "@electric-sql/pglite";
 import { sql } from "kysely";
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import {
+    afterAll,
+    beforeAll,
+    describe,
+    expect,
+    onTestFinished,
+    test,
+} from "vitest";
 
 import {
     add,
@@ -16,6 +23,7 @@ import {
     uploaded,
 } from "../../__tests__/ward";
 import { startTestServer } from "../../testing";
+import { openDatabase } from "../database";
 
 const denied = "42501";
 
@@ -207,4 +215,25 @@ describe.each(["Postgres", "PGlite"])("row-level rules on %s", (engine) => {
                 call,
             ).rejects.toMatchObject({ code: denied });
     });
+});
+
+test("a user's rules hold on a connection whose role was reset", async () => {
+    const server = await startTestServer();
+    onTestFinished(server.close);
+    const [[anna]] = [
+        await staff(server, "Anna"),
+        await staff(server, "Stranger"),
+    ];
+    const database = await openDatabase(server.database.source);
+    onTestFinished(database.close);
+    const usersSeen = (db) => db.selectFrom("users").select("id").execute();
+
+    await sql`reset role`.execute(database.anonymous);
+    expect(await usersSeen(database.anonymous)).toHaveLength(2);
+    expect(await database.asUser(anna.id, usersSeen)).toEqual([
+        { id: anna.id },
+    ]);
+    expect(await database.readAsUser(anna.id, usersSeen)).toEqual([
+        { id: anna.id },
+    ]);
 });

@@ -21,9 +21,9 @@ import {
     texts,
     view,
 } from "../../__tests__/ward";
-import { startTestServer } from "../../testing";
+import { startServerProcess, startTestServer } from "../../testing";
 
-const first = serverForFile({ multiNode: true });
+const first = serverForFile();
 
 async function anotherNode(options) {
     const node = await startTestServer({
@@ -34,12 +34,20 @@ async function anotherNode(options) {
     return node;
 }
 
+async function overhearNotices() {
+    const listener = new pg.Client(first.database.source.url);
+    const notices = [];
+    await listener
+        .on("notification", ({ payload }) => notices.push(payload))
+        .connect();
+    onTestFinished(() => listener.end());
+    await listener.query('listen "socket.io#/"');
+    return notices;
+}
+
 /** Two nodes that are known to hear each other, with the same people connected to each. */
 async function onTwoNodes(...names) {
-    const second = await anotherNode({
-        multiNode: true,
-        reviewIntervalMs: 3_600_000,
-    });
+    const second = await anotherNode({ reviewIntervalMs: 3_600_000 });
     const here = await staff(first, ...names);
     const there = await Promise.all(
         here.map((person) => onDevice(second, person)),
@@ -61,15 +69,33 @@ async function onTwoNodes(...names) {
     return { here, second, there };
 }
 
+test("a node alone sends no notices, and starts to when another process joins it", async () => {
+    const notices = await overhearNotices();
+    const [anna, ben, chiara] = await staff(first, "Anna", "Ben", "Chiara");
+    const alone = await openDirect(anna, chiara);
+    await say(anna, alone, "Nobody else needs to know");
+
+    const second = await startServerProcess({
+        DATA_DIR: first.dataDir,
+        DATABASE_URL: first.database.source.url,
+    });
+    onTestFinished(() => second.stop());
+    const bensTablet = await onDevice(second, ben);
+    const shared = await openDirect(anna, ben);
+    await say(anna, shared, "There");
+    await say(bensTablet, shared, "And back");
+
+    for (const device of [anna, bensTablet])
+        await expect
+            .poll(() => texts(heard(device)).slice(-2))
+            .toEqual(["There", "And back"]);
+    await expect.poll(() => notices.join()).toContain(shared.id);
+    expect(notices.join()).not.toContain(alone.id);
+});
+
 test("messages sent through two nodes reach everyone in one order, and only ids pass between the nodes", async () => {
     const { here, there } = await onTwoNodes("Anna", "Ben", "Chiara");
-    const listener = new pg.Client(first.database.source.url);
-    const notices = [];
-    await listener
-        .on("notification", ({ payload }) => notices.push(payload))
-        .connect();
-    onTestFinished(() => listener.end());
-    await listener.query('listen "socket.io#/"');
+    const notices = await overhearNotices();
 
     const group = await createGroup(here[0], here.slice(1), {
         name: "A secret ward",
@@ -141,7 +167,10 @@ test("removal, deactivation and lockout hold across nodes", async () => {
 });
 
 test("a node that missed a removal or a sign-out still leaks and stores nothing", async () => {
-    const deaf = await anotherNode({ reviewIntervalMs: 3_600_000 });
+    const deaf = await anotherNode({
+        isDeaf: true,
+        reviewIntervalMs: 3_600_000,
+    });
     const [anna, ben, chiara] = await staff(deaf, "Anna", "Ben", "Chiara");
     const group = await createGroup(anna, [ben, chiara]);
     await remove(await first.signIn(anna), group, ben);
@@ -158,7 +187,7 @@ test("a node that missed a removal or a sign-out still leaks and stores nothing"
 });
 
 test("a node's review makes up for every notice that it missed", async () => {
-    const deaf = await anotherNode({ reviewIntervalMs: 100 });
+    const deaf = await anotherNode({ isDeaf: true, reviewIntervalMs: 100 });
     const [anna, ben, chiara, dev] = await staff(
         first,
         "Anna",
