@@ -18,7 +18,7 @@ export function markedPhoto(width = 600, height = 400): Sharp {
 export async function turnedPhoto(orientation: number): Promise<Buffer> {
     const angles = [0, 180, 270, 90];
     const mirrored = await markedPhoto(1800, 1200)
-        .flop(orientation % 2 === 0)
+        .flop([2, 4, 5, 7].includes(orientation))
         .png()
         .toBuffer();
     return sharp(mirrored)
