@@ -58,6 +58,9 @@ export class Alerts {
                     this.dismiss(id);
             },
         );
+        sources.reading.events.on("lookedAt", (id) => {
+            this.dismiss(id);
+        });
         sources.chats.events.on("dropped", (id) => {
             this.dismiss(id);
         });

@@ -3,8 +3,13 @@ import type { Timelines } from "../messages/timelines";
 import type { Unsubscribe } from "../platform";
 import type { ChatList } from "./chat-list";
 
+import { createNanoEvents } from "nanoevents";
+
 /** Knows which chat the user is looking at, and marks it read. */
 export class Reading {
+    readonly events = createNanoEvents<{
+        lookedAt: (conversationId: string) => void;
+    }>();
     private readonly chats: ChatList;
     private readonly context: Context;
     private shown: undefined | { conversationId: string };
@@ -19,14 +24,18 @@ export class Reading {
         };
         chats.events.on("changed", markRead);
         timelines.events.on("changed", markRead);
-        context.lifetime.own(context.platform.$foreground.listen(markRead));
+        context.lifetime.own(
+            context.platform.$foreground.listen(() => {
+                this.look();
+            }),
+        );
     }
 
     /** Call when a chat comes into view, and call the result when it goes out of view. */
     show(conversationId: string): Unsubscribe {
         const shown = { conversationId };
         this.shown = shown;
-        this.markRead();
+        this.look();
         return () => {
             if (this.shown === shown) this.shown = undefined;
         };
@@ -37,6 +46,13 @@ export class Reading {
             this.shown?.conversationId === conversationId &&
             this.context.platform.$foreground.get()
         );
+    }
+
+    private look(): void {
+        const id = this.shown?.conversationId;
+        if (id === undefined || !this.isLookingAt(id)) return;
+        this.events.emit("lookedAt", id);
+        this.markRead();
     }
 
     private markRead(): void {
