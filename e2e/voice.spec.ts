@@ -195,7 +195,8 @@ inChat(
         await setInBackground(page, false);
         await expect(button(page, "Resume recording")).toBeVisible();
 
-        await button(page, "Back").tap();
+        // After a swipe, Chromium spends the next tap on stopping the fling.
+        await button(page, "Back").click();
         await expect.poll(() => openMicrophones(page)).toBe(0);
         await chooseSignOut(page);
         await expect(page.getByRole("alertdialog")).toContainText(
@@ -221,6 +222,11 @@ inChat(
 inChat(
     "voice messages recorded offline are queued, and play one at a time",
     async ({ scene: { ben, chat, page } }) => {
+        await page.waitForFunction(() =>
+            performance
+                .getEntriesByType("resource")
+                .some(({ name }) => name.includes("toAac")),
+        );
         await goOffline(page);
         for (const seconds of [3, 1]) {
             await microphone(page).press("Enter");

@@ -11,6 +11,8 @@ export interface Microphone {
     encode: (uri: string) => Promise<TemporaryFile>;
     /** Asks for permission where needed. The take is not running yet. */
     open: () => Promise<Refusal | Take>;
+    /** Fetches whatever `encode` needs, so that it works offline later. */
+    prepare?: () => void;
 }
 
 /** One recording in the making. The system may pause it, or start it again, without a word. */

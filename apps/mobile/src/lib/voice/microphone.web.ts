@@ -4,6 +4,9 @@ import { voiceQuality } from "./quality";
 
 // Safari's own format needs no encoding, only a new container.
 const aac = "audio/mp4;codecs=mp4a.40.2";
+/** The chat that was just opened gets the connection to itself for this long. */
+const messagesFirstMs = 3000;
+
 const recordings = new Map<string, Blob>();
 
 /** expo-audio's browser recorder loses what it heard when a headset is unplugged; this one keeps it. */
@@ -19,8 +22,7 @@ export const microphone: Microphone = {
         return { sizeBytes: encoded.size, uri: URL.createObjectURL(encoded) };
     },
     async open() {
-        // Fetched now, so that losing the connection while speaking does not hold up sending.
-        import("./toAac.web").catch(() => undefined);
+        fetchEncoder();
         try {
             return takeOf(
                 await navigator.mediaDevices.getUserMedia({ audio: true }),
@@ -32,7 +34,14 @@ export const microphone: Microphone = {
             return isDenied ? "denied" : "unavailable";
         }
     },
+    prepare() {
+        setTimeout(fetchEncoder, messagesFirstMs);
+    },
 };
+
+function fetchEncoder(): void {
+    import("./toAac.web").catch(() => undefined);
+}
 
 function takeOf(stream: MediaStream): Take {
     const recorder = new MediaRecorder(stream, {

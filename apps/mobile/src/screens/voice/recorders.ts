@@ -27,6 +27,7 @@ export function countUnsentRecordings(client: Client): number {
 function track(client: Client): Map<string, Recorder> {
     const byChat = new Map<string, Recorder>();
     recorders.set(client, byChat);
+    microphone.prepare?.();
     client.chats.events.on("dropped", (conversationId) => {
         byChat.get(conversationId)?.dispatch({ type: "discard" });
     });
