@@ -45,6 +45,7 @@ const suites = {
     },
     core: async () => {
         await requirePrograms(["postgresql"]);
+        await buildServer();
         await vitest("packages/core");
     },
     mobile: () => run(["jest", ...args], { cwd: "apps/mobile" }),
