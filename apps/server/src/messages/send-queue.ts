@@ -91,7 +91,6 @@ export class SendQueue {
         }
     }
 
-    /** Members, the sender among them, get the messages before the sender gets the acks. */
     async #deliver(batch: Waiting[], outcomes: Outcome[]): Promise<void> {
         const commits = new Map<string, Commit>();
         const acks = batch.map(

@@ -9,6 +9,7 @@ import { conversationRoom } from "@care-chat/protocol";
 import { callFunction } from "../database/functions";
 import { explain } from "../http/refusal";
 import { emitSnapshot } from "./catch-up";
+import { FanOut } from "./fan-out";
 import { socketsIn } from "./rooms";
 
 /** A conversation at one of its numbers. */
@@ -44,18 +45,21 @@ interface Feed {
 /** Emits each conversation's changes to this node's sockets: once, in order, and to its current members only. */
 export class Feeds {
     readonly #database: Database;
+    readonly #fanOut: FanOut;
     readonly #feeds = new Map<string, Feed>();
     readonly #io: SocketServer;
     readonly #log: FastifyBaseLogger;
 
     constructor(io: SocketServer, database: Database, log: FastifyBaseLogger) {
         this.#io = io;
+        this.#fanOut = new FanOut(io);
         this.#database = database;
         this.#log = log;
     }
 
     seat(socket: UserSocket, state: RoomState): void {
         const feed = this.#open(state, state.rosterRev);
+        this.#fanOut.flush(feed.room);
         void socket.join(feed.room);
         // The members changed while the socket's list was on its way, so it may not belong here.
         if (feed.rosterRev === state.rosterRev) return;
@@ -80,9 +84,12 @@ export class Feeds {
         )
             return this.#load(feed);
         feed.rev = toRev;
-        this.#io.local
-            .to(feed.room)
-            .emit("message:new", { conversationId, fromRev, messages, toRev });
+        this.#fanOut.add(feed.room, {
+            conversationId,
+            fromRev,
+            messages,
+            toRev,
+        });
     }
 
     /** Emits what happened after `before`, which may have brought in members whose sockets are here. */
@@ -137,6 +144,7 @@ export class Feeds {
                     feed.id,
                     feed.rev,
                 );
+                this.#fanOut.flush(feed.room);
                 emitSnapshot(this.#io, feed, snapshot);
                 feed.rev = snapshot.rev;
                 feed.rosterRev = snapshot.rosterRev;

@@ -16,6 +16,9 @@ import { attempt, Failure } from "../result";
 import { Delivery } from "./delivery";
 import { entryFor, payloadOf } from "./entry";
 
+/** A busy server acknowledges a message a moment before it emits it. */
+const echoGraceMs = 1000;
+
 /** One chat's turn-taking: a single message in flight, and a pause after a passing failure. */
 interface Lane {
     cancelPause?: undefined | Unsubscribe;
@@ -193,7 +196,10 @@ export class Outbox {
         this.abort(entry);
         this.sentAt.set(id, seq);
         this.hideArrived();
-        this.timelines.catchUpTo(entry.conversationId, seq);
+        if (this.sentAt.has(id))
+            this.context.lifetime.after(echoGraceMs, () => {
+                this.timelines.catchUpTo(entry.conversationId, seq);
+            });
     }
 
     private hideArrived(): void {
