@@ -24,6 +24,12 @@ export interface Database {
     asOwner: <T>(work: Work<T>) => Promise<T>;
     /** One transaction under this user's row-level rules. */
     asUser: <T>(userId: string, work: Work<T>) => Promise<T>;
+    /** Calls an SQL function under this user's row-level rules, in one round trip. */
+    callAsUser: <T>(
+        userId: string,
+        name: string,
+        ...args: unknown[]
+    ) => Promise<T>;
     close: () => Promise<void>;
     /** Like `asUser`, read-only, with every query seeing the same snapshot. */
     readAsUser: <T>(userId: string, work: Work<T>) => Promise<T>;
@@ -79,6 +85,14 @@ export async function openDatabase(source: DatabaseSource): Promise<Database> {
             db.transaction().execute(after(sql`set local role none`, work)),
         asUser: (userId, work) =>
             db.transaction().execute(after(become(userId), work)),
+        async callAsUser<T>(userId: string, name: string, ...args: unknown[]) {
+            const { rows } = await sql<{ result: T }>`
+                with acting as materialized (${become(userId)})
+                select ${sql.id(name)}(${sql.join(args)}) as result from acting`.execute(
+                db,
+            );
+            return rows[0]?.result as T;
+        },
         close: () => db.destroy(),
         readAsUser: (userId, work) =>
             snapshot.execute(after(become(userId), work)),

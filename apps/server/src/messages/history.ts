@@ -1,4 +1,4 @@
-import type { Queries } from "../database/database";
+import type { Database, Queries } from "../database/database";
 import type {
     Message,
     MessagePage,
@@ -14,6 +14,10 @@ import { sql } from "kysely";
 import { anyOf, callFunction } from "../database/functions";
 import { found } from "../http/refusal";
 
+type History = Record<"changed" | "newer" | "older", Message[]> & {
+    rev: number;
+};
+
 const { pageSize } = limits;
 const asMessage = sql<Message>`message_json(messages)`.as("message");
 
@@ -26,25 +30,8 @@ export async function readMessage(db: Queries, id: string): Promise<Message> {
     return found(row).message;
 }
 
-/** The conversation's number, and where the reader's history starts. Refuses anyone but a member. */
-export async function readPosition(
-    db: Queries,
-    readerId: string,
-    conversationId: string,
-): Promise<{ rev: number; visibleAfterSeq: number }> {
-    return found(
-        await db
-            .selectFrom("memberships")
-            .innerJoin("conversations", "conversations.id", "conversationId")
-            .select(["rev", "visibleAfterSeq"])
-            .where("conversationId", "=", conversationId)
-            .where("userId", "=", readerId)
-            .executeTakeFirst(),
-    );
-}
-
 export async function readPage(
-    db: Queries,
+    database: Database,
     readerId: string,
     conversationId: string,
     {
@@ -54,35 +41,28 @@ export async function readPage(
         since,
     }: z.output<typeof routes.listMessages.query>,
 ): Promise<MessagePage> {
-    const { rev, visibleAfterSeq } = await readPosition(
-        db,
-        readerId,
-        conversationId,
-    );
-
-    // The rules hide earlier history anyway; the lower bound spares the index a walk through it.
+    const read = async (
+        { changed = 0, newer = 0, older = 0 },
+        split?: number,
+    ): Promise<History> =>
+        found(
+            await database.callAsUser<History | null>(
+                readerId,
+                "read_history",
+                conversationId,
+                split ?? null,
+                older,
+                newer,
+                since ?? null,
+                changed,
+            ),
+        );
     // One message past the page tells whether there are more.
-    async function range(
-        column: "rev" | "seq",
-        direction: "asc" | "desc",
-        { above = 0, count = pageSize + 1, upTo = rev },
-    ): Promise<Message[]> {
-        const rows = await db
-            .selectFrom("messages")
-            .select(asMessage)
-            .where("conversationId", "=", conversationId)
-            .where(column, ">", Math.max(above, visibleAfterSeq))
-            .where(column, "<=", upTo)
-            .orderBy(column, direction)
-            .limit(count)
-            .execute();
-        return rows.map(({ message }) => message);
-    }
+    const count = pageSize + 1;
 
     if (since !== undefined) {
-        const { hasMore, items } = pageOf(
-            await range("rev", "asc", { above: since }),
-        );
+        const { changed, rev } = await read({ changed: count });
+        const { hasMore, items } = pageOf(changed);
         return {
             hasMore,
             hasNewer: false,
@@ -91,20 +71,19 @@ export async function readPage(
         };
     }
     if (after !== undefined) {
-        const page = pageOf(await range("seq", "asc", { above: after }));
+        const { newer, rev } = await read({ newer: count }, after);
+        const page = pageOf(newer);
         return { ...page, hasNewer: page.hasMore, rev };
     }
 
-    const upTo = around ?? (before === undefined ? rev : before - 1);
-    const older = await range("seq", "desc", { upTo });
+    const { newer, older, rev } = await read(
+        { newer: around === undefined ? 1 : count, older: count },
+        around ?? (before === undefined ? undefined : before - 1),
+    );
     const newerWanted =
         around === undefined
             ? 0
             : Math.max(pageSize / 2, pageSize - older.length);
-    const newer =
-        upTo < rev
-            ? await range("seq", "asc", { above: upTo, count: newerWanted + 1 })
-            : [];
     const shownNewer = newer.slice(0, newerWanted);
     const shownOlder = older.slice(0, pageSize - shownNewer.length);
     return {
@@ -122,7 +101,14 @@ export async function searchMessages(
     conversationId: string,
     { before, q }: z.output<typeof routes.searchMessages.query>,
 ): Promise<RouteReply<typeof routes.searchMessages>> {
-    await readPosition(db, readerId, conversationId);
+    found(
+        await db
+            .selectFrom("memberships")
+            .select("id")
+            .where("conversationId", "=", conversationId)
+            .where("userId", "=", readerId)
+            .executeTakeFirst(),
+    );
     const patterns = searchTerms(q).map(
         (term) => `%${term.replace(/[\\%_]/gu, "\\$&")}%`,
     );

@@ -12,9 +12,7 @@ export function registerMessageRoutes(api: Api, services: Services): void {
     const { announcer, database } = services;
 
     api.handle(routes.listMessages, ({ caller, params, query }) =>
-        database.readAsUser(caller.id, (db) =>
-            readPage(db, caller.id, params.id, query),
-        ),
+        readPage(database, caller.id, params.id, query),
     );
 
     api.handle(routes.searchMessages, ({ caller, params, query }) =>
