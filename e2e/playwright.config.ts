@@ -1,6 +1,6 @@
 import { availableParallelism } from "node:os";
 
-import { findChromium } from "@care-chat/testing/programs";
+import { chromiumOptions } from "@care-chat/testing/programs";
 
 import { defineConfig } from "@playwright/test";
 
@@ -14,16 +14,7 @@ export default defineConfig({
     timeout: 120_000,
     use: {
         actionTimeout: 20_000,
-        launchOptions: {
-            args: [
-                "--use-fake-device-for-media-stream",
-                "--use-fake-ui-for-media-stream",
-                // Whatever the page or the browser itself asks for, nothing leaves this machine.
-                "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1",
-                "--no-proxy-server",
-            ],
-            executablePath: findChromium() ?? "chromium",
-        },
+        launchOptions: chromiumOptions(),
         locale: "en-GB",
         screenshot: "only-on-failure",
         timezoneId: "Europe/London",

@@ -32,3 +32,17 @@ export function findPostgresProgram(name: string): string | undefined {
         versions.map((version) => path.join(debianPostgres, version, "bin")),
     );
 }
+
+/** How Playwright launches Chromium. */
+export function chromiumOptions(): { args: string[]; executablePath: string } {
+    return {
+        args: [
+            "--use-fake-device-for-media-stream",
+            "--use-fake-ui-for-media-stream",
+            // Whatever the page or the browser itself asks for, nothing leaves this machine.
+            "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1",
+            "--no-proxy-server",
+        ],
+        executablePath: findChromium() ?? "chromium",
+    };
+}
