@@ -8,6 +8,7 @@ import {
     openChat,
     test,
 } from "./support";
+import { message } from "./support/chat";
 import {
     button,
     chatRow,
@@ -202,4 +203,28 @@ test("a message for a group that one has been removed from is handed back", asyn
         .getByRole("button", { name: "Discard" })
         .click();
     await expect(page.getByText("Gave 5 mg")).toHaveCount(0);
+});
+
+test("a long list that changes behind an open chat stays short in the page, and keeps its place", async ({
+    createStaff,
+    openApp,
+}) => {
+    const staff = await createStaff(["Anna", "Ben", "Chiara"]);
+    const [anna, ben] = staff;
+    const groups = [];
+    for (let number = 1; number <= 120; number++)
+        groups.push(await ben.createGroup(`Ward ${number}`, staff));
+    const page = await openApp(anna);
+    await chatRow(page, "Ward 120").hover();
+    await page.mouse.wheel(0, 1200);
+    await expect(chatRow(page, "Ward 100")).toBeInViewport();
+
+    await openChat(page, "Ward 100");
+    await ben.send(groups[0], "Now the newest");
+    await ben.send(groups[99], "Still here");
+    await expect(message(page, "Still here")).toBeVisible();
+    expect(await page.getByTestId("chat-row").count()).toBeLessThan(40);
+
+    await button(page, "Back").click();
+    await expect(chatRow(page, "Ward 101")).toBeInViewport();
 });

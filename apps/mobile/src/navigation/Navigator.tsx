@@ -10,18 +10,13 @@ import { Layers } from "../components";
 import { colors } from "../theme";
 import { navigationRef } from "./actions";
 import { linkingFor } from "./linking";
+import { screenLayout, screenOptions } from "./stacking";
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
 const theme = {
     ...DarkTheme,
     colors: { ...DarkTheme.colors, background: colors.page },
-};
-
-const screenOptions = {
-    // Otherwise iOS 26 goes back on any drag to the right, such as one along a voice message.
-    fullScreenGestureEnabled: false,
-    headerShown: false,
 };
 
 interface Props {
@@ -57,6 +52,7 @@ export function Navigator({
             <Layers>
                 <Stack.Navigator
                     initialRouteName={home}
+                    screenLayout={screenLayout}
                     screenOptions={screenOptions}
                     {...(layout && { layout })}
                 >
