@@ -2,7 +2,7 @@ import type { ColorName, TextVariant } from "../theme";
 import type { ReactNode } from "react";
 import type { TextProps } from "react-native";
 
-import { Text as NativeText } from "react-native";
+import { Text as NativeText, StyleSheet } from "react-native";
 
 import { colors, largeTextScale, typography } from "../theme";
 
@@ -27,13 +27,26 @@ export function Text({
                 variant === "headline" ? largeTextScale : undefined
             }
             style={[
-                typography[variant],
-                { color: colors[color] },
-                // Left to itself, a right-to-left name would stray from its avatar.
-                { textAlign: centered ? "center" : "left" },
+                variants[variant],
+                inks[color],
+                centered ? styles.centered : styles.left,
                 style,
             ]}
             {...props}
         />
     );
 }
+
+// Registered once, as a browser sets a style object anew on every element.
+const variants = StyleSheet.create(typography);
+const inks = StyleSheet.create(
+    Object.fromEntries(
+        Object.entries(colors).map(([name, color]) => [name, { color }]),
+    ),
+);
+
+const styles = StyleSheet.create({
+    centered: { textAlign: "center" },
+    // Left to itself, a right-to-left name would stray from its avatar.
+    left: { textAlign: "left" },
+});

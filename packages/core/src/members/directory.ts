@@ -2,8 +2,11 @@ import type { Context } from "../context";
 import type { Result } from "../result";
 import type { Invitation, InvitationRequest, User } from "@care-chat/protocol";
 import type { UseQueryOptions } from "@tanstack/react-query";
+import type { WritableAtom } from "nanostores";
 
 import { routes } from "@care-chat/protocol";
+
+import { atom } from "nanostores";
 
 import { attempt } from "../result";
 import { keys } from "../sync/keys";
@@ -16,6 +19,8 @@ export interface People {
 
 /** Everyone in the organisation. Held whole, so that names and searches need no connection. */
 export class Directory {
+    /** For the rows of a list, where a query observer each would cost too much. */
+    readonly $byId: WritableAtom<People["byId"]>;
     readonly query: UseQueryOptions<People> = {
         queryFn: () => this.fetchChanges(),
         queryKey: keys.directory,
@@ -25,6 +30,7 @@ export class Directory {
 
     constructor(context: Context) {
         this.context = context;
+        this.$byId = atom(this.people()?.byId ?? {});
         context.connection.on("member:updated", ({ user }) => {
             this.hear(user);
         });
@@ -103,6 +109,7 @@ export class Directory {
             if (user.rev > (byId[user.id]?.rev ?? -1)) byId[user.id] = user;
         const people = { byId, rev };
         this.context.queryClient.setQueryData(keys.directory, people);
+        this.$byId.set(byId);
         return people;
     }
 }

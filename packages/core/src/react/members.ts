@@ -1,4 +1,3 @@
-import type { People } from "../members/directory";
 import type { User } from "@care-chat/protocol";
 import type { UseQueryResult } from "@tanstack/react-query";
 
@@ -7,6 +6,7 @@ import { useCallback } from "react";
 
 import { sortedByName } from "../members/search";
 import { useClient } from "./client";
+import { useSelected } from "./use-selected";
 
 /** Everyone in the organisation by name: the user, and invited and deactivated people, included. */
 export function usePeople(): UseQueryResult<User[]> {
@@ -14,11 +14,10 @@ export function usePeople(): UseQueryResult<User[]> {
 }
 
 export function usePerson(userId: null | string | undefined): undefined | User {
-    const select = useCallback(
-        ({ byId }: People) => byId[userId ?? ""],
-        [userId],
+    return useSelected(
+        useClient().directory.$byId,
+        (byId) => byId[userId ?? ""],
     );
-    return useQuery({ ...useClient().directory.query, select }).data;
 }
 
 /** For naming several people at once. Its identity changes when anyone does. */
