@@ -51,12 +51,13 @@ export function canDeleteMessage(
     conversation: Place,
     message: Subject,
 ): boolean {
-    if (
-        message.kind === "system" ||
-        message.deleted ||
-        mustWithdrawInstead(actor, message)
-    )
-        return false;
+    if (message.kind === "system" || message.deleted) return false;
+    // Once the group has been told, whoever manages it can remove their own too, such as a photo in the wrong chat.
+    if (mustWithdrawInstead(actor, message))
+        return (
+            canManageGroup(actor, conversation) &&
+            !ownsOpenRequest(actor, message)
+        );
     return message.senderId === actor.id || canManageGroup(actor, conversation);
 }
 

@@ -110,10 +110,12 @@ export async function deleteMessage(
         async (change) => {
             const { conversation, db, message } = change;
             if (message.deleted) return;
-            if (mustWithdrawInstead(caller, message))
-                throw new Refusal("already_confirmed");
             if (!canDeleteMessage(caller, conversation, message))
-                throw new Refusal("forbidden");
+                throw new Refusal(
+                    mustWithdrawInstead(caller, message)
+                        ? "already_confirmed"
+                        : "forbidden",
+                );
             await db
                 .deleteFrom("attachments")
                 .where("messageId", "=", id)

@@ -189,6 +189,11 @@ test("a request to confirm counts the members at sending, less those who leave, 
         awaitingConfirmationIds: [second.id],
         rev: expectContiguous(eva, group),
     });
+    // Anna owns the group.
+    expect(await act(anna, routes.deleteMessage)).toMatchObject({
+        deleted: true,
+        text: null,
+    });
 });
 
 test("search finds every word in texts and file names, whatever the case and accents, a page at a time", async () => {
