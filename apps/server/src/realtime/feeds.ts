@@ -49,6 +49,8 @@ export class Feeds {
     readonly #feeds = new Map<string, Feed>();
     readonly #io: SocketServer;
     readonly #log: FastifyBaseLogger;
+    /** Of feeds dropped since the last review, for a handshake that read its chats before the change. */
+    readonly #rosterRevs = new Map<string, number | undefined>();
 
     constructor(io: SocketServer, database: Database, log: FastifyBaseLogger) {
         this.#io = io;
@@ -58,7 +60,10 @@ export class Feeds {
     }
 
     seat(socket: UserSocket, state: RoomState): void {
-        const feed = this.#open(state, state.rosterRev);
+        const feed = this.#open(
+            state,
+            this.#rosterRevs.get(state.id) ?? state.rosterRev,
+        );
         this.#fanOut.flush(feed.room);
         void socket.join(feed.room);
         // The members changed while the socket's list was on its way, so it may not belong here.
@@ -101,6 +106,7 @@ export class Feeds {
     async reconcile(
         actual: (RoomState & { sockets: number })[],
     ): Promise<void> {
+        this.#rosterRevs.clear();
         const strays = new Map(this.#feeds);
         for (const state of actual) {
             strays.delete(state.id);
@@ -152,7 +158,8 @@ export class Feeds {
                 explain(error, this.#log);
             }
             if (feed.lastLoad === load) feed.lastLoad = undefined;
-            this.#dropIfIdle(feed);
+            if (this.#dropIfIdle(feed))
+                this.#rosterRevs.set(feed.id, feed.rosterRev);
         });
         feed.lastLoad = feed.nextLoad = load;
         return load;

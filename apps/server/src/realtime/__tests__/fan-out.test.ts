@@ -1,8 +1,21 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 
+import {
+    add as addMembers,
+    createGroup,
+    expectContiguous,
+    heard,
+    say,
+    serverForFile,
+    settle,
+    staff,
+    texts,
+} from "../../__tests__/ward";
 import { FanOut } from "../fan-out";
+
+const server = serverForFile();
 
 function listening() {
     const heard = [];
@@ -33,13 +46,30 @@ test("a quiet server emits at once, and a busy one joins what a room gains while
     ]);
 });
 
-test("a flushed room gets its messages before the flush returns, and only once", async () => {
-    const { add, fanOut, heard } = listening();
-    add("night", 1);
-    add("night", 2);
+test("a waiting frame goes out before a newcomer joins the room, and before a later change", async () => {
+    const [anna, ben, chiara, dawid] = await staff(
+        server,
+        "Anna",
+        "Ben",
+        "Chiara",
+        "Dawid",
+    );
+    const group = await createGroup(anna, [ben, chiara]);
+    // As on an overloaded server, the room's turn never comes.
+    const schedule = setImmediate;
+    vi.stubGlobal("setImmediate", (work, ...args) =>
+        work.name === "#takeTurn" ? undefined : schedule(work, ...args),
+    );
+    onTestFinished(vi.unstubAllGlobals);
+    await say(anna, group, "At once");
+    await say(anna, group, "Waiting");
+    await settle(ben);
+    expect(texts(heard(ben))).toEqual(["At once"]);
 
-    fanOut.flush("night");
-    expect(heard).toHaveLength(2);
-    await nextTurn();
-    expect(heard).toHaveLength(2);
+    await addMembers(anna, group, [dawid]);
+    await settle(ben, dawid);
+
+    expect(texts(heard(ben))).toEqual(["At once", "Waiting"]);
+    expectContiguous(ben, group);
+    expect(texts(heard(dawid))).toEqual([]);
 });
