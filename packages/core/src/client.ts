@@ -189,8 +189,9 @@ function stayConnected(
         }),
     );
     lifetime.own(
-        platform.onNetworkChange((hasNetwork) => {
-            if (hasNetwork !== connection.isOnline()) connection.reopen();
+        // Also from Wi-Fi to mobile data, which leaves the socket dead but open.
+        platform.onNetworkChange(() => {
+            connection.reopen();
         }),
     );
     connection.reopen();

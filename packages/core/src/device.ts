@@ -112,8 +112,13 @@ export class Device {
     signOut({ forgetProfile = false } = {}): Promise<Result> {
         return this.inTurn(() =>
             attempt(async () => {
-                const tokens = await this.deactivate({ status: "signedOut" });
+                const tokens = this.active?.tokens;
                 if (!tokens) return;
+                // The tokens go at once, so that an app killed halfway cannot resume the session.
+                await Promise.allSettled([
+                    this.deactivate({ status: "signedOut" }),
+                    tokens.wipe(),
+                ]);
                 await Promise.all([
                     this.endSession(tokens),
                     forgetProfile
@@ -179,7 +184,7 @@ export class Device {
                     Account.write(vault, user),
                 ]);
                 for (const userId of await this.profiles.remember(user))
-                    await this.forget(userId);
+                    await this.makeRoom(userId);
                 await this.activate(
                     await Tokens.store(
                         this.platform.secrets,
@@ -251,6 +256,13 @@ export class Device {
             this.revocations.add(tokens),
             this.platform.files.sweep("all"),
         ]);
+    }
+
+    /** Unsent messages outlast the profile, and go out when their writer signs in again. */
+    private async makeRoom(userId: string): Promise<void> {
+        if ((await this.countUnsent(userId)) > 0)
+            await this.profiles.remove(userId);
+        else await this.forget(userId);
     }
 
     private async forget(userId: string): Promise<void> {

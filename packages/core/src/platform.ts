@@ -18,7 +18,7 @@ export interface Platform {
     mayResumeSession: () => Promise<boolean>;
     notifier: Notifier;
     /** A hint to try the connection again now. Only the socket decides what "offline" means. */
-    onNetworkChange: (listener: (hasNetwork: boolean) => void) => Unsubscribe;
+    onNetworkChange: (listener: () => void) => Unsubscribe;
     /** Not secret, and shared by everyone who uses the device. */
     preferences: KeyValueStore;
     /** Replaces the gateway that raises alerts from the live connection. */

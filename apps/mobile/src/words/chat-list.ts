@@ -3,6 +3,8 @@ const honorific = /^(dr|mr|mrs|ms|prof|sr|\p{L}+\.)$/iu;
 export const chatList = {
     copied: "Copied",
     copy: "Copy",
+    damaged:
+        "An unsent message was damaged on this device. Check your last chats, and write it again.",
     discard: "Discard",
     discardMessage: "It was never sent, and this is the only copy.",
     discardTitle: "Discard this message?",

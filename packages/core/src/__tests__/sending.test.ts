@@ -276,3 +276,39 @@ test("an outbox stored in format 1 is sent", async () => {
     });
     expect(await ben.download(message.attachments[0].storageKey)).toBe("Chart");
 });
+
+test("a proxy that turns away uploads fails the set, and the text behind it goes", async () => {
+    const { anna, ben, group } = await openWard();
+    anna.link.intercept = (request) =>
+        request === "POST /media" ? "bad gateway" : undefined;
+
+    await anna.send(group, "Wound", {
+        files: [await anna.pick(await photo())],
+    });
+    await anna.send(group, "Urgent");
+
+    await eventually(() =>
+        expect(anna.unsent).toMatchObject([
+            { localStatus: "failed", text: "Wound" },
+        ]),
+    );
+    expect(await ben.storedTexts(group)).toEqual(["Urgent"]);
+});
+
+test("what a power cut damaged is reported, and the rest of the outbox goes", async () => {
+    const { anna, ben, group } = await openWard();
+    await anna.goOffline();
+    const id = await anna.send(group, "Damaged");
+    await anna.send(group, "Whole");
+    await anna.device.stop();
+    for (const name of ["drafts", `outbox.${id}`])
+        anna.platform.disk.blobs.set(`${anna.id}.${name}`, Buffer.alloc(0));
+
+    anna.link.restore();
+    await anna.launch();
+
+    await eventually(() =>
+        expect(anna.unsent).toMatchObject([{ id, localStatus: "failed" }]),
+    );
+    expect(await ben.storedTexts(group)).toEqual(["Whole"]);
+});

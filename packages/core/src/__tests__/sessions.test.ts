@@ -109,7 +109,7 @@ test("signing out offline leaves only the profile, revokes the session later, an
     );
 
     ben.link.restore();
-    ben.platform.announceNetwork(true);
+    ben.platform.announceNetwork();
     await eventually(() =>
         expect(disk.preferences.get("revocations")).toBe("[]"),
     );
@@ -198,4 +198,14 @@ test("a tablet keeps the 20 most recent profiles, and forgets one on request", a
             .map(({ displayName }) => displayName)
             .reverse(),
     );
+});
+
+test("signing out wipes the device although the notifier never answers", async () => {
+    const { anna } = await openWard();
+    anna.platform.notifier.stop = () => new Promise(() => {});
+
+    await succeeds(anna.device.signOut());
+
+    const { blobs, secrets } = anna.platform.disk;
+    expect([...blobs.keys(), ...secrets.keys()]).toEqual([]);
 });

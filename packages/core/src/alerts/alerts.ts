@@ -13,6 +13,8 @@ import { attempt } from "../result";
 import { LivePushGateway } from "./live-gateway";
 
 const words = sharedWords.alerts;
+/** A stalled notifier must not hold up the wipe at sign-out. */
+const stopLimitMs = 1000;
 
 interface Sources {
     account: Account;
@@ -76,7 +78,10 @@ export class Alerts {
     async stop(): Promise<void> {
         // Not awaited, as signing out works offline. Ending the session removes the registration too.
         void attempt(() => this.gateway.unregister());
-        await attempt(this.context.platform.notifier.stop);
+        await Promise.race([
+            attempt(this.context.platform.notifier.stop),
+            new Promise<void>((resolve) => setTimeout(resolve, stopLimitMs)),
+        ]);
     }
 
     private announce({

@@ -11,6 +11,8 @@ import { asFailure, attempt, Failure } from "../result";
 import { payloadOf } from "./entry";
 
 const quickRetryDelaysMs = [300, 1000];
+// A proxy that turns away uploads alone shows as "unavailable".
+const transferErrors = ["internal", "offline", "unavailable"];
 
 /** The share of each running transfer that is done, from 0 to 1, by attachment id. */
 export type Progress = MapStore<Record<string, number | undefined>>;
@@ -76,9 +78,7 @@ export class Delivery {
             );
             if (outcome.ok) return;
             const { failure } = outcome;
-            const isTransferError =
-                failure.code === "offline" || failure.code === "internal";
-            if (!isTransferError) throw failure;
+            if (!transferErrors.includes(failure.code)) throw failure;
             if (!connection.isOnline()) throw new Failure("offline");
             if (delayMs !== null) await lifetime.sleep(delayMs);
         }

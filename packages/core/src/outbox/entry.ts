@@ -70,6 +70,14 @@ export function entryFor(
     };
 }
 
+/** Stands for an entry that can no longer be read, so that its writer hears of it. It is in no chat. */
+export function damagedEntry(id: string): OutboxEntry {
+    return {
+        ...entryFor({ conversationId: "" }, 0, () => id),
+        localStatus: "failed",
+    };
+}
+
 export function payloadOf(entry: OutboxEntry): MessageSend {
     const {
         attachments,

@@ -6,6 +6,7 @@ import { atom } from "nanostores";
 
 import { attempt, Failure } from "../result";
 import { Vault } from "../storage/vault";
+import { damagedEntry } from "./entry";
 
 const entryPrefix = "outbox.";
 const filePrefix = "outbox-file.";
@@ -36,10 +37,14 @@ export class OutboxStore {
         const stored = await Promise.all(
             names
                 .filter((name) => name.startsWith(entryPrefix))
-                .map((name) => vault.readJson<OutboxEntry>(name)),
+                .map(
+                    async (name) =>
+                        (await vault.readJson<OutboxEntry>(name)) ??
+                        damagedEntry(name.slice(entryPrefix.length)),
+                ),
         );
         const entries = stored
-            .filter((entry) => entry !== null)
+
             .map((entry) =>
                 entry.localStatus === "uploading"
                     ? { ...entry, localStatus: "queued" as const }

@@ -1,6 +1,6 @@
 import type { Bytes, Platform } from "../platform";
 
-import { Failure } from "../result";
+import { attempt, Failure } from "../result";
 
 type VaultPlatform = Pick<Platform, "blobs" | "crypto" | "secrets">;
 
@@ -65,8 +65,13 @@ export class Vault {
         return bytes && new TextDecoder().decode(bytes);
     }
 
+    /** Null also where a power cut has damaged it, which must not lock its owner out. */
     async readJson<T>(name: string): Promise<null | T> {
-        return JSON.parse((await this.readText(name)) ?? "null") as null | T;
+        const read = await attempt(
+            async () =>
+                JSON.parse((await this.readText(name)) ?? "null") as null | T,
+        );
+        return read.ok ? read.value : null;
     }
 
     write(name: string, bytes: Bytes): Promise<void> {

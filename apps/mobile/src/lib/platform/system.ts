@@ -26,15 +26,12 @@ NetInfo.configure({
     useNativeReachability: false,
 });
 
-export function onNetworkChange(
-    listener: (hasNetwork: boolean) => void,
-): Unsubscribe {
+export function onNetworkChange(listener: () => void): Unsubscribe {
     let known: string | undefined;
     // The library also reports on subscribing, and whenever the signal strength changes.
     return NetInfo.addEventListener(({ isConnected, type }) => {
         const network = `${type} ${String(isConnected)}`;
-        if (known !== undefined && network !== known)
-            listener(isConnected !== false);
+        if (known !== undefined && network !== known) listener();
         known = network;
     });
 }

@@ -10,7 +10,7 @@ import { Button, confirm, Notice, toast } from "../../components";
 import { space } from "../../theme";
 import { words } from "../../words";
 
-/** The oldest message that failed in a chat which the user has since lost. */
+/** The oldest message that failed in a chat which the user has since lost, or that was damaged. */
 export function StrandedMessage(): ReactNode {
     const { outbox } = useClient();
     const [entry] = useStrandedMessages();
@@ -33,7 +33,11 @@ export function StrandedMessage(): ReactNode {
     return (
         <View style={styles.block}>
             <Notice
-                text={words.chatList.stranded(previewOf(entry))}
+                text={
+                    entry.conversationId
+                        ? words.chatList.stranded(previewOf(entry))
+                        : words.chatList.damaged
+                }
                 tone="warning"
             />
             <View style={styles.actions}>

@@ -19,7 +19,7 @@ export async function openLink(serverUrl) {
             for (const socket of sockets) socket.destroy();
         },
         heldReplies,
-        /** Sees each request line, such as "POST /media", and may answer "reset", "stall", "hold" or "lose". */
+        /** Sees each request line, such as "POST /media", and may answer "bad gateway", "reset", "stall", "hold" or "lose". */
         intercept: () => undefined,
         /** Requests arrive, and nothing comes back. */
         isDeaf: false,
@@ -59,7 +59,12 @@ export async function openLink(serverUrl) {
                 fate = link.intercept(request);
             }
             if (fate === "reset") device.destroy();
-            else if (fate !== "stall") server.write(chunk);
+            else if (fate === "bad gateway") {
+                if (request)
+                    device.end(
+                        "HTTP/1.1 502 Bad Gateway\r\nconnection: close\r\n\r\n",
+                    );
+            } else if (fate !== "stall") server.write(chunk);
         });
         server.on("data", (chunk) => {
             if (fate === "lose") device.destroy();

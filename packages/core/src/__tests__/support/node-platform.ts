@@ -69,8 +69,8 @@ export function createNodePlatform(serverUrl) {
     return {
         $foreground: atom(true),
         alerts,
-        announceNetwork(hasNetwork) {
-            for (const listener of networkListeners) listener(hasNetwork);
+        announceNetwork() {
+            for (const listener of networkListeners) listener();
         },
         blobs: {
             list: async () => [...disk.blobs.keys()],

@@ -93,7 +93,7 @@ export class StaffDevice {
 
     async goOnline() {
         this.link.restore();
-        this.platform.announceNetwork(true);
+        this.platform.announceNetwork();
         await eventually(() =>
             expect(this.client.$connection.get()).toBe("online"),
         );
