@@ -27,6 +27,8 @@ packageExtensions:
             "@expo/plist": "*"
 
 patchedDependencies:
+    # Unpatched, it opens no more once Android has ended the window behind the camera. The app builds it from source.
+    expo-image-picker: patches/expo-image-picker.patch
     # Unpatched, it drops files from a share of several, loses .txt files and repeats an old share.
     expo-share-intent@8.0.1: patches/expo-share-intent@8.0.1.patch
 

@@ -12,6 +12,7 @@ import {
     launchImageLibraryAsync,
     requestCameraPermissionsAsync,
 } from "expo-image-picker";
+import { Platform } from "react-native";
 
 import { asPickedFile, photosOf } from "./sources";
 
@@ -29,7 +30,7 @@ export const pickers: Pickers = {
             copyToCacheDirectory: false,
             multiple: true,
         });
-        return Promise.all((assets ?? []).map(measured));
+        return Promise.all((assets ?? []).map(takenOver));
     },
     gallery: async ({ single } = { single: false }) =>
         photosOf(
@@ -43,15 +44,18 @@ export const pickers: Pickers = {
         ),
 };
 
-/** Some of Android's document providers give no size, and a file of unknown size must not be read into memory. */
-async function measured(asset: DocumentPickerAsset): Promise<PickedFile> {
-    if (asset.size || !asset.uri.startsWith("content:"))
-        return asPickedFile(asset);
+/**
+ * Some of Android's providers give no size, and a file of unknown size must not be read into memory.
+ * iOS hands over a copy in a folder that signing out would not sweep.
+ */
+async function takenOver(asset: DocumentPickerAsset): Promise<PickedFile> {
+    const isOriginal = Platform.OS === "android";
+    if (isOriginal && asset.size) return asPickedFile(asset);
     const copied = await attempt(async () => {
         const folder = new Directory(Paths.cache, "DocumentPicker");
         folder.create({ idempotent: true });
         const copy = new File(folder, randomUUID());
-        await new File(asset.uri).copy(copy);
+        await new File(asset.uri)[isOriginal ? "copy" : "move"](copy);
         return { size: copy.size, uri: copy.uri };
     });
     // If it cannot be copied it cannot be read either, and the preview flags it.

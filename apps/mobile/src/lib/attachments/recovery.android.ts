@@ -10,10 +10,12 @@ import { Directory, File, Paths } from "expo-file-system";
 import { getPendingResultAsync } from "expo-image-picker";
 
 import { files, recoveryFolder, remove } from "../platform/files";
-import { photosOf } from "./sources";
+import { asPickedFile, photosOf } from "./sources";
 
 interface Note extends Omit<Destination, "earlier"> {
     copies: PickedFile[];
+    /** What the picker's folder held beforehand. */
+    oldUris: string[];
 }
 
 const folder = (): Directory => new Directory(Paths.cache, recoveryFolder);
@@ -47,14 +49,23 @@ export async function recoverPhotos(client: Client): Promise<null | string> {
         await Promise.all(photos.map(({ uri }) => files.discard(uri)));
         return null;
     }
-    const { conversationId, copies } = note.value;
+    const { conversationId, copies, oldUris } = note.value;
+    // Where only the window was ended, and the service kept the app alive, the library loses the result.
+    if (photos.length === 0)
+        photos.push(
+            ...pickersPhotos().filter(({ uri }) => !oldUris.includes(uri)),
+        );
     if (copies.length + photos.length === 0) return null;
     offerFiles(client, conversationId, [...copies, ...photos]);
     return conversationId;
 }
 
 async function takeNote({ earlier, ...owner }: Destination): Promise<void> {
-    const note: Note = { ...owner, copies: [] };
+    const note: Note = {
+        ...owner,
+        copies: [],
+        oldUris: pickersPhotos().map(({ uri }) => uri),
+    };
     folder().create({ idempotent: true });
     noteFile().write(JSON.stringify(note));
     for (const file of await earlier) {
@@ -63,4 +74,18 @@ async function takeNote({ earlier, ...owner }: Destination): Promise<void> {
         note.copies.push({ ...file, uri: copy.uri });
         noteFile().write(JSON.stringify(note));
     }
+}
+
+function pickersPhotos(): PickedFile[] {
+    const pickers = new Directory(Paths.cache, "ImagePicker");
+    return (pickers.exists ? pickers.list() : [])
+        .filter(({ size }) => size)
+        .map(({ size, uri }) =>
+            asPickedFile({
+                mimeType: "image/jpeg",
+                name: "photo.jpg",
+                size,
+                uri,
+            }),
+        );
 }

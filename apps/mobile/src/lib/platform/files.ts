@@ -6,12 +6,11 @@ import { Image } from "expo-image";
 
 const ownFolder = "care-chat";
 export const recoveryFolder = "interrupted-set";
+const recordingFolders = ["Audio", "ExpoAudio"];
 // These outlast a launch. All but the first are the libraries' own.
 const otherFolders = [
     recoveryFolder,
-    "Audio",
     "DocumentPicker",
-    "ExpoAudio",
     "ImageManipulator",
     "ImagePicker",
 ];
@@ -60,6 +59,7 @@ export const files: Files = {
     async sweep(scope) {
         for (const name of [
             ownFolder,
+            ...recordingFolders,
             ...(scope === "all" ? otherFolders : []),
         ])
             remove(new Directory(Paths.cache, name));

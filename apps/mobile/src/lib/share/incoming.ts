@@ -12,6 +12,7 @@ import { useEffect, useEffectEvent } from "react";
 import { Platform } from "react-native";
 
 import { words } from "../../words";
+import { device } from "../device";
 
 /** The library's types promise more than it gives. */
 type Described = Pick<ShareIntentFile, "path" | "size"> & {
@@ -41,6 +42,14 @@ export function useIncomingShares(onShare: (share: Share) => void): void {
         // One that the library could not read comes through empty, so that the user hears of it.
         if (hasShareIntent || error) take(shareIntent);
     }, [error, hasShareIntent, shareIntent]);
+    // Takes what a share that never reached the app has left. At launch, one may still be waiting there.
+    useEffect(
+        () =>
+            device.$session.listen((_session, before) => {
+                if (before?.status === "signedIn") void attempt(clearAppGroup);
+            }),
+        [],
+    );
 }
 
 async function shareOf(intent: ShareIntent): Promise<Share> {

@@ -1,7 +1,7 @@
 import { takeOffers } from "@care-chat/core/attachments";
 
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getDocumentAsync } from "expo-document-picker";
+import { Directory, File, Paths } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
 import { startActivityAsync } from "expo-intent-launcher";
 import { shareAsync } from "expo-sharing";
@@ -18,33 +18,27 @@ jest.mock("expo-image-picker", () => ({
     requestCameraPermissionsAsync: jest.fn(),
 }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
-jest.mock("expo-crypto", () => ({ randomUUID: () => "copy" }));
-jest.mock("expo-file-system", () => {
-    class Entry {
-        size = 2 ** 31;
-        constructor(...parts) {
-            this.uri = parts.map((part) => part.uri ?? part).join("/");
-            this.contentUri = this.uri.replace("file://", "content://app");
-        }
-        async copy() {
-            if (this.uri.endsWith("gone")) throw new Error("Not found");
-        }
-        create() {}
-    }
-    return { Directory: Entry, File: Entry, Paths: { cache: "file:///cache" } };
-});
-jest.mock("../../platform/files", () => ({
-    files: { discard: jest.fn(async () => undefined) },
-}));
 
 const isAndroid = Platform.OS === "android";
 const cancelled = { assets: null, canceled: true };
 const shot = {
-    assets: [{ fileName: null, uri: "file:///cache/ImagePicker/1.jpg" }],
+    assets: [
+        {
+            fileName: null,
+            uri: new File(Paths.cache, "ImagePicker", "1.jpg").uri,
+        },
+    ],
     canceled: false,
 };
 
-beforeEach(() => AsyncStorage.clear());
+function stored(uri) {
+    const file = new File(uri);
+    file.create({ intermediates: true });
+    file.write("content");
+    return file;
+}
+
+beforeEach(() => files.sweep("all"));
 
 test("the camera opens only with permission, and its shot gets a name", async () => {
     ImagePicker.requestCameraPermissionsAsync
@@ -79,19 +73,25 @@ test("the gallery is uncapped, keeps the order of picking and decodes nothing", 
     );
 });
 
-test("a document is copied only to learn a size that its provider left out", async () => {
+test("a document is taken over on iOS, and copied on Android only to learn its size", async () => {
+    const [plan, scan] = ["plan", "scan"].map((name) =>
+        stored(`file:///inbox/${name}`),
+    );
     getDocumentAsync.mockResolvedValue({
         assets: [
-            { name: "plan.pdf", size: 900, uri: "content://docs/plan" },
-            { name: "film", size: null, uri: "content://cloud/film" },
-            { name: "gone", size: null, uri: "content://cloud/gone" },
+            { name: "plan.pdf", size: 7, uri: plan.uri },
+            { name: "scan", size: null, uri: scan.uri },
+            { name: "gone", size: null, uri: "file:///inbox/gone" },
         ],
     });
+    const swept = expect.stringContaining("/DocumentPicker/");
+
     expect(await pickers.document()).toMatchObject([
-        { sizeBytes: 900, uri: "content://docs/plan" },
-        { sizeBytes: 2 ** 31, uri: "file:///cache/DocumentPicker/copy" },
+        { sizeBytes: 7, uri: isAndroid ? plan.uri : swept },
+        { sizeBytes: 7, uri: swept },
         { fileName: "gone", mimeType: "application/octet-stream" },
     ]);
+    expect([plan.exists, scan.exists]).toEqual([isAndroid, isAndroid]);
     expect(getDocumentAsync).toHaveBeenCalledWith({
         copyToCacheDirectory: false,
         multiple: true,
@@ -99,9 +99,9 @@ test("a document is copied only to learn a size that its provider left out", asy
 });
 
 test("discarding removes our copy and never the user's own document", async () => {
-    await tools.files.discard("content://docs/plan");
-    await tools.files.discard("file:///cache/copy");
-    expect(files.discard.mock.calls).toEqual([["file:///cache/copy"]]);
+    const both = [stored("content://docs/plan"), stored(shot.assets[0].uri)];
+    for (const { uri } of both) await tools.files.discard(uri);
+    expect(both.map(({ exists }) => exists)).toEqual([true, false]);
 });
 
 test("a document goes to Android's viewer with leave to read it, or to the sheet of iOS", async () => {
@@ -111,7 +111,7 @@ test("a document goes to Android's viewer with leave to read it, or to the sheet
     const intent = [
         "android.intent.action.VIEW",
         {
-            data: "content://app/cache/plan.pdf",
+            data: new File("file:///cache/plan.pdf").contentUri,
             flags: 1,
             type: "application/pdf",
         },
@@ -122,39 +122,60 @@ test("a document goes to Android's viewer with leave to read it, or to the sheet
 });
 
 describe("when the app is ended behind the camera, which only Android does", () => {
-    const destination = { conversationId: "ward", userId: "anna" };
+    const [{ uri }] = shot.assets;
+    const nothing = { chat: null, offered: [] };
+    const destination = (earlier = []) => ({
+        conversationId: "ward",
+        earlier: Promise.resolve(earlier),
+        userId: "anna",
+    });
 
-    async function relaunchAs(userId) {
-        ImagePicker.getPendingResultAsync.mockResolvedValue(shot);
+    async function shootAndDie(earlier?) {
+        void withRecovery(destination(earlier), () => new Promise(() => {}));
+        await new Promise((resolve) => setTimeout(resolve));
+        return stored(uri);
+    }
+
+    async function relaunchAs(userId, result = shot) {
+        ImagePicker.getPendingResultAsync.mockResolvedValue(result);
         const client = { userId };
         const chat = await recoverPhotos(client);
         const offered = [];
         takeOffers(client, "ward", (offer) => offered.push(...offer.files));
-        return { chat, offered: offered.length };
+        return { chat, offered };
     }
 
-    const killed = () =>
-        new Promise((reached) => {
-            void withRecovery(destination, () => new Promise(() => reached()));
-        });
-    const nothing = { chat: null, offered: 0 };
-
-    test("the photo returns to its user and chat, once", async () => {
-        await killed();
-        expect(await relaunchAs("anna")).toEqual(
-            isAndroid ? { chat: "ward", offered: 1 } : nothing,
+    test("the photo and those before it return to their user and chat, once", async () => {
+        await shootAndDie([
+            { fileName: "first.jpg", uri: stored(`${uri}.first`).uri },
+        ]);
+        expect(await relaunchAs("anna")).toMatchObject(
+            isAndroid
+                ? {
+                      chat: "ward",
+                      offered: [{ fileName: "first.jpg" }, { uri }],
+                  }
+                : nothing,
         );
         expect(await relaunchAs("anna")).toEqual(nothing);
     });
 
+    test("a photo whose result the library lost is found, and no older one", async () => {
+        stored(`${uri}.older`);
+        await shootAndDie();
+        expect(await relaunchAs("anna", null)).toMatchObject(
+            isAndroid ? { chat: "ward", offered: [{ uri }] } : nothing,
+        );
+    });
+
     test("the next user never gets it", async () => {
-        await killed();
+        const photo = await shootAndDie();
         expect(await relaunchAs("ben")).toEqual(nothing);
-        expect(files.discard).toHaveBeenCalledTimes(isAndroid ? 1 : 0);
+        expect(photo.exists).toBe(!isAndroid);
     });
 
     test("a picker that returns leaves no note of the chat", async () => {
-        await withRecovery(destination, async () => []);
-        expect(await AsyncStorage.getAllKeys()).toEqual([]);
+        await withRecovery(destination(), async () => []);
+        expect(new Directory(Paths.cache).list()).toEqual([]);
     });
 });
