@@ -1,77 +1,34 @@
 import notifee, { EventType } from "@notifee/react-native";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import {
-    act,
-    fireEvent,
-    fireEventAsync,
-    render,
-    screen,
-    waitFor,
-} from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Directory, Paths } from "expo-file-system";
 import * as ScreenCapture from "expo-screen-capture";
 import { keychain } from "expo-secure-store";
 import { Platform } from "react-native";
 
-import {
-    chat,
-    message,
-    person,
-    refusal,
-    serve,
-    server,
-} from "../../jest/server";
-import { App } from "../App";
+import { refusal, server } from "../../jest/server";
 import { device } from "../lib/device";
 import { files } from "../lib/platform/files";
 import { navigationRef } from "../navigation/actions";
 import { signOut } from "../screens/auth/signOut";
 import * as previews from "../screens/chat-list/previewLine";
-
-jest.mock("../screens/share/ShareIntake", () => ({ ShareIntake: () => null }));
+import {
+    anna,
+    arrive,
+    ben,
+    button,
+    group,
+    password,
+    press,
+    signIn,
+    type,
+} from "./whole-app";
 
 const [[onAlertEvent]] = notifee.onForegroundEvent.mock.calls;
-const anna = person("Anna Weber");
-const ben = person("Ben Carter");
-const password = "correct horse";
-
-const button = (name) => screen.findByRole("button", { name });
-const press = async (name) => fireEventAsync.press(await button(name));
-const type = async (label, text) =>
-    fireEventAsync.changeText(await screen.findByLabelText(label), text);
 const rows = () =>
     screen
         .getAllByTestId("chat-row")
         .map(({ props }) => props.accessibilityLabel);
-
-function group(name, fields, lastMessage) {
-    const base = chat({ name, ...fields });
-    return { ...base, lastMessage: message(base.id, ben, lastMessage) };
-}
-
-async function signIn(user, chats) {
-    serve([anna, ben], chats);
-    await act(() => device.signIn({ email: user.email, password }));
-    if (!chats) return;
-    await screen.findByLabelText("Search chats");
-    // The list draws nothing until it knows its size.
-    fireEvent(screen.getByTestId("chat-list"), "layout", {
-        nativeEvent: { layout: { height: 800, width: 390, x: 0, y: 0 } },
-    });
-    await screen.findAllByTestId("chat-row");
-}
-
-function arrive({ id }, text) {
-    const messages = [message(id, ben, { rev: 2, seq: 2, text })];
-    return act(async () => {
-        server.socket.receive("message:new", {
-            conversationId: id,
-            fromRev: 1,
-            messages,
-            toRev: 2,
-        });
-    });
-}
 
 function filesIn(folder) {
     return folder
@@ -80,24 +37,6 @@ function filesIn(folder) {
             entry instanceof Directory ? filesIn(entry) : [entry],
         );
 }
-
-beforeAll(() => device.start());
-afterAll(() => device.stop());
-
-beforeEach(async () => {
-    serve([anna, ben]);
-    await device.setServerUrl("https://chat.home.example");
-    render(<App />);
-    await button("Sign in");
-});
-
-afterEach(() =>
-    act(async () => {
-        await device.signOut();
-        for (const { userId } of device.$profiles.get())
-            await device.removeProfile(userId);
-    }),
-);
 
 describe("signing in", () => {
     test("checks the input, asks for a server if there is none, and then shows the list", async () => {

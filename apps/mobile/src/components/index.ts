@@ -12,7 +12,7 @@ export { Icon, type IconName } from "./Icon";
 export { IconButton } from "./IconButton";
 export { confirm } from "./layers/confirm";
 export { Layers } from "./layers/Layers";
-export { Overlay } from "./layers/Overlay";
+export { $openOverlays, Overlay } from "./layers/Overlay";
 export { Sheet } from "./layers/Sheet";
 export { toast } from "./layers/toast";
 export { Notice } from "./Notice";

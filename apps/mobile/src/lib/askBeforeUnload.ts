@@ -1,4 +1,4 @@
 /** Returns what ends the asking. A phone has no tab to close or reload. */
-export function askBeforeUnload(): () => void {
-    return () => undefined;
-}
+export const askBeforeUnload: (wouldLoseWork?: () => boolean) => () => void =
+    () => () =>
+        undefined;

@@ -1,6 +1,8 @@
-export function askBeforeUnload(): () => void {
+export function askBeforeUnload(
+    wouldLoseWork = (): boolean => true,
+): () => void {
     const ask = (event: BeforeUnloadEvent): void => {
-        event.preventDefault();
+        if (wouldLoseWork()) event.preventDefault();
     };
     window.addEventListener("beforeunload", ask);
     return () => {

@@ -8,6 +8,7 @@ import { useState } from "react";
 
 import { LoadingState } from "../components";
 import { device } from "../lib/device";
+import { useWaitingOutboxGuard } from "../screens/auth/useWaitingOutboxGuard";
 import { Navigator } from "./Navigator";
 import { signedOutRoutes } from "./routes";
 import { SignedIn } from "./SignedIn";
@@ -30,6 +31,9 @@ function Sessions({ session }: { session: Started }): ReactNode {
         setShown({ number: shown.number + 1, session });
     // Only the first session goes to the address that the app was opened at.
     const atLaunch = shown.number === 0;
+    useWaitingOutboxGuard(
+        session.status === "signedOut" ? session.expired?.userId : undefined,
+    );
 
     if (session.status === "signedIn")
         return (

@@ -8,21 +8,23 @@ export const defaultServerUrl = location.origin;
 /** Without HTTPS, or localhost, a browser withholds its cryptography. */
 export const { isSecureContext } = window;
 
-export const $foreground = atom(!document.hidden);
-document.addEventListener("visibilitychange", () => {
-    $foreground.set(!document.hidden);
-});
+// A window behind another program is not hidden, but nobody reads it.
+const isInFront = (): boolean => !document.hidden && document.hasFocus();
+export const $foreground = atom(isInFront());
+for (const [target, event] of [
+    [document, "visibilitychange"],
+    [window, "focus"],
+    [window, "blur"],
+] as const)
+    target.addEventListener(event, () => {
+        $foreground.set(isInFront());
+    });
 
-export function onNetworkChange(
-    listener: (hasNetwork: boolean) => void,
-): Unsubscribe {
-    const report = (): void => {
-        listener(navigator.onLine);
-    };
-    window.addEventListener("online", report);
-    window.addEventListener("offline", report);
+export function onNetworkChange(listener: () => void): Unsubscribe {
+    window.addEventListener("online", listener);
+    window.addEventListener("offline", listener);
     return () => {
-        window.removeEventListener("online", report);
-        window.removeEventListener("offline", report);
+        window.removeEventListener("online", listener);
+        window.removeEventListener("offline", listener);
     };
 }

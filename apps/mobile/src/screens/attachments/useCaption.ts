@@ -11,10 +11,9 @@ import { useState } from "react";
 export interface ComposerLink {
     conversationId: string;
     getDraft: () => DraftContent;
-    onAbandon?: (text: string) => void;
+
     /** The set is queued, with the draft's quote and request for confirmation. */
     onSent: () => void;
-    onTakeText?: () => void;
 }
 
 export interface Caption {

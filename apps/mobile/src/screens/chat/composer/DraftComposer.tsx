@@ -132,14 +132,8 @@ export function DraftComposer({
                     <AttachButton
                         conversationId={conversationId}
                         getDraft={getDraft}
-                        onAbandon={(caption) => {
-                            const parts = [caption, getDraft().text];
-                            change({ text: parts.filter(Boolean).join("\n") });
-                        }}
+
                         onSent={afterFilesSent}
-                        onTakeText={() => {
-                            change({ text: "" });
-                        }}
                     />
                     <MessageField
                         accessory={

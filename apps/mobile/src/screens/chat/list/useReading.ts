@@ -2,8 +2,11 @@ import type { Conversation } from "@care-chat/protocol";
 
 import { useClient } from "@care-chat/core/react";
 
+import { useStore } from "@nanostores/react";
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
+
+import { $openOverlays } from "../../../components";
 
 /**
  * Marks the chat read while it is in view. Gives the read position from before,
@@ -12,7 +15,13 @@ import { useCallback, useState } from "react";
 export function useReading(chat: Conversation): number | undefined {
     const { reading } = useClient();
     const { id } = chat;
-    useFocusEffect(useCallback(() => reading.show(id), [id, reading]));
+    const isCovered = useStore($openOverlays) > 0;
+    useFocusEffect(
+        useCallback(
+            () => (isCovered ? undefined : reading.show(id)),
+            [id, isCovered, reading],
+        ),
+    );
 
     // What arrives before the reader's eyes is never drawn as unread. What came
     // during an outage, or while they looked away, gets the divider as they catch up.
