@@ -1,3 +1,4 @@
+export { drawPicture } from "../demo/pictures";
 export { smtpMailer } from "../mail/mailer";
 export { FileStore } from "../media/file-store";
 export type { ServerAccess } from "./access";
@@ -7,4 +8,5 @@ export { testPassword } from "./people";
 export type { ServerProcess } from "./process";
 export { startServerProcess } from "./process";
 export type { SentMail, TestServer, TestServerOptions } from "./server";
+
 export { startTestServer } from "./server";
