@@ -20,5 +20,5 @@ export default defineConfig({
         timezoneId: "Europe/London",
         viewport: { height: 844, width: 390 },
     },
-    workers: Math.min(availableParallelism(), 3),
+    workers: Math.min(availableParallelism(), 2),
 });
