@@ -24,20 +24,18 @@ async function* scenes(page: Page): AsyncGenerator<void> {
     yield;
     await openChat(page, "Ward 3 Night");
     yield;
-    await button(page, "Back").click();
-    await openChat(page, "Activities");
     await button(page, "Attach").click();
     yield;
     await page.keyboard.press("Escape");
     const photos = await Promise.all(
-        (["garden", "cake", "flowers"] as const).map(async (name) => ({
+        (["dressings", "flowers", "garden"] as const).map(async (name) => ({
             buffer: await drawPicture(name),
             mimeType: "image/jpeg",
             name: `${name}.jpg`,
         })),
     );
-    await attach(page, "Document", [...photos, pdf("Guest list.pdf")]);
-    await page.getByLabel("Caption").fill("For the newsletter");
+    await attach(page, "Document", [...photos, pdf("Handover.pdf")]);
+    await page.getByLabel("Caption").fill("For the morning handover");
     yield;
 }
 
