@@ -1,9 +1,11 @@
 import { randomUUID } from "node:crypto";
+import { setTimeout as sleep } from "node:timers/promises";
 
 import { routes } from "@care-chat/protocol";
 
 import { afterAll, beforeAll, expect } from "vitest";
 
+import { longestRestMs } from "../realtime/fan-out";
 import { startTestServer } from "../testing";
 
 /** One server for the tests of a file; each test brings its own organisation. */
@@ -97,8 +99,9 @@ export const heard = (person) =>
     received(person, "message:new").flatMap(({ messages }) => messages);
 
 /** A round trip on each socket: whatever the server emitted before it has then arrived. */
-export function settle(...people) {
-    return Promise.all(
+export async function settle(...people) {
+    await sleep(longestRestMs);
+    await Promise.all(
         people.map(({ socket }) => socket.emitWithAck("typing", {})),
     );
 }

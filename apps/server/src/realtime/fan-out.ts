@@ -3,6 +3,7 @@ import type { MessageChanges } from "@care-chat/protocol";
 
 /** Past this a room goes out before any other work, which slows the senders down. */
 const longestWaitMs = 50;
+export const longestRestMs = 10;
 
 /**
  * Writes new messages to rooms, one room in each turn of the event loop. Socket writes are
@@ -40,13 +41,17 @@ export class FanOut {
     }
 
     readonly #takeTurn = (): void => {
-        const overdue = performance.now() - longestWaitMs;
+        const start = performance.now();
         this.#isBusy = false;
         for (const [room, { since }] of this.#waiting) {
-            if (this.#isBusy && since > overdue) break;
+            if (this.#isBusy && start - since < longestWaitMs) break;
             this.#isBusy = true;
             this.flush(room);
         }
-        if (this.#isBusy) setImmediate(this.#takeTurn);
+        if (!this.#isBusy) return;
+        // One large, busy room would take the whole thread, so other work gets as long as its frame took.
+        const restMs = Math.min(performance.now() - start, longestRestMs);
+        if (restMs < 1 || this.#waiting.size > 0) setImmediate(this.#takeTurn);
+        else setTimeout(this.#takeTurn, restMs);
     };
 }

@@ -1,5 +1,3 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
-
 import { expect, onTestFinished, test, vi } from "vitest";
 
 import {
@@ -17,19 +15,23 @@ import { FanOut } from "../fan-out";
 
 const server = serverForFile();
 
-function listening() {
+function listening(writeMs = 0) {
+    vi.useFakeTimers({ toFake: ["performance", "setImmediate", "setTimeout"] });
+    onTestFinished(vi.useRealTimers);
     const heard = [];
     const to = (room) => ({
-        emit: (_event, { fromRev, messages, toRev }) =>
-            heard.push([room, fromRev, toRev, messages]),
+        emit(_event, { fromRev, messages, toRev }) {
+            heard.push([room, fromRev, toRev, messages]);
+            vi.advanceTimersByTime(writeMs);
+        },
     });
     const fanOut = new FanOut({ local: { to } });
     const add = (room, seq) =>
         fanOut.add(room, { fromRev: seq - 1, messages: [seq], toRev: seq });
-    return { add, fanOut, heard };
+    return { add, heard };
 }
 
-test("a quiet server emits at once, and a busy one joins what a room gains while it waits", async () => {
+test("a quiet server emits at once, and a busy one joins what a room gains while it waits", () => {
     const { add, heard } = listening();
 
     add("night", 1);
@@ -37,13 +39,24 @@ test("a quiet server emits at once, and a busy one joins what a room gains while
     add("day", 1);
     add("night", 2);
     add("day", 2);
-    await nextTurn();
-    await nextTurn();
+    vi.runAllTimers();
 
     expect(heard.slice(1)).toEqual([
         ["day", 0, 2, [1, 2]],
         ["night", 1, 2, [2]],
     ]);
+});
+
+test("after a large room's frame, other work gets as long as the frame took", () => {
+    const { add, heard } = listening(6);
+
+    add("all staff", 1);
+    add("all staff", 2);
+    vi.advanceTimersByTime(5);
+    add("all staff", 3);
+    vi.advanceTimersByTime(1);
+
+    expect(heard.slice(1)).toEqual([["all staff", 1, 3, [2, 3]]]);
 });
 
 test("a waiting frame goes out before a newcomer joins the room, and before a later change", async () => {
@@ -56,10 +69,10 @@ test("a waiting frame goes out before a newcomer joins the room, and before a la
     );
     const group = await createGroup(anna, [ben, chiara]);
     // As on an overloaded server, the room's turn never comes.
-    const schedule = setImmediate;
-    vi.stubGlobal("setImmediate", (work, ...args) =>
-        work.name === "#takeTurn" ? undefined : schedule(work, ...args),
-    );
+    for (const [name, schedule] of Object.entries({ setImmediate, setTimeout }))
+        vi.stubGlobal(name, (work, ...args) =>
+            work.name === "#takeTurn" ? undefined : schedule(work, ...args),
+        );
     onTestFinished(vi.unstubAllGlobals);
     await say(anna, group, "At once");
     await say(anna, group, "Waiting");
