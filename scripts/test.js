@@ -14,13 +14,8 @@ const everywhere = (script) =>
 const build = () => buildServer().then(buildWeb);
 const vitest = (cwd) => run(["vitest", "run", ...args], { cwd });
 
-// Each of these keeps about one core busy, so two run at a time.
+// These print only their failures, so they can run beside a suite.
 const checks = {
-    lint: async () => {
-        const tooling = ["*.js", "scripts", "packages/eslint-config"];
-        await run(["eslint", ...tooling], { quiet });
-        await everywhere("lint");
-    },
     bundles: async () => {
         await build();
         await exportApp("apps/mobile/.expo/bundles", [
@@ -30,12 +25,16 @@ const checks = {
             ...(process.arch === "arm64" ? ["--no-bytecode"] : []),
         ]);
     },
+    lint: async () => {
+        const tooling = ["*.js", "scripts", "packages/eslint-config"];
+        await run(["eslint", ...tooling], { quiet });
+        await everywhere("lint");
+    },
     types: () => everywhere("typecheck"),
     format: () => run(["prettier", "--check", "--cache", "."], { quiet }),
     licences: checkLicences,
 };
 
-// These spread over the cores by themselves.
 const suites = {
     protocol: () => vitest("packages/protocol"),
     server: async () => {
@@ -49,14 +48,15 @@ const suites = {
         await vitest("packages/core");
     },
     mobile: () => run(["jest", ...args], { cwd: "apps/mobile" }),
-    e2e: async () => {
-        await requirePrograms(["chromium", "postgresql"]);
-        await build();
-        await run(["playwright", "test", ...args], { cwd: "e2e" });
-    },
 };
 
-const layers = { ...checks, ...suites };
+async function e2e() {
+    await requirePrograms(["chromium", "postgresql"]);
+    await build();
+    await run(["playwright", "test", ...args], { cwd: "e2e" });
+}
+
+const layers = { ...checks, ...suites, e2e };
 const failed = [];
 
 async function runAll(queue) {
@@ -77,9 +77,13 @@ if (chosen) {
     await runAll([chosen]);
 } else {
     await requirePrograms(["chromium", "postgresql"]).catch(fail);
+    await buildServer().catch(fail);
     const queue = Object.keys(checks);
-    await Promise.all([runAll(queue), runAll(queue)]);
-    await runAll(Object.keys(suites));
+    await Promise.all([
+        runAll(queue),
+        runAll(Object.keys(suites)).then(() => runAll(queue)),
+    ]);
+    await runAll(["e2e"]);
 }
 if (failed.length > 0) fail(new Error(`Failed: ${failed.join(", ")}`));
 console.error("✓ All passed");
