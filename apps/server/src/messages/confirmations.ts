@@ -53,7 +53,7 @@ export async function withdraw(change: MessageChange): Promise<void> {
     });
 }
 
-/** Those who confirmed come first, earliest first. */
+/** Those who confirmed come first, earliest first, and then the rest by name. */
 export async function listConfirmations(
     db: Queries,
     messageId: string,
@@ -61,9 +61,11 @@ export async function listConfirmations(
     await readMessage(db, messageId);
     return db
         .selectFrom("confirmations")
+        .innerJoin("users", "users.id", "userId")
         .select(["confirmedAt", "userId"])
         .where("messageId", "=", messageId)
         .orderBy("confirmedAt")
+        .orderBy("searchName")
         .orderBy("userId")
         .execute();
 }
