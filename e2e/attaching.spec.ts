@@ -215,9 +215,12 @@ test("dropped and pasted files open the same preview", async ({
             y: 300,
         });
     await drag("dragEnter");
-    await drag("dragOver");
     const hint = page.getByText("Drop to attach for Ward 3 Night");
-    await expect(hint).toBeVisible();
+    // A browser repeats this event for as long as the file hovers.
+    await expect(async () => {
+        await drag("dragOver");
+        await expect(hint).toBeVisible({ timeout: 500 });
+    }).toPass();
     await drag("dragOver");
     await drag("drop");
     await expect(thumbnailsOf(page)).toHaveCount(1);

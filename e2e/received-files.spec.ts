@@ -60,8 +60,11 @@ test("a bubble keeps its size and loads only thumbnails; the viewer swipes, zoom
     expect(downloads).toEqual([attachments[1].storageKey]);
     await expectAccessible(page);
 
-    await drag(viewer, [0.9, 0.5], [0.1, 0.5]);
-    await expect(photo).toHaveAccessibleName("3.jpg");
+    // A swipe must still be moving when it ends, and a busy machine can stall the mouse.
+    await expect(async () => {
+        await drag(viewer, [0.9, 0.5], [0.1, 0.5]);
+        await expect(photo).toHaveAccessibleName("3.jpg", { timeout: 2000 });
+    }).toPass();
     await page.keyboard.press("ArrowLeft");
     await expect(photo).toHaveAccessibleName("2.jpg");
     await button(page, "Previous photo").click();

@@ -22,6 +22,7 @@ import {
     Touchable,
 } from "../../components";
 import { formatDayAndTime } from "../../lib/dates";
+import { usePaging } from "../../lib/usePaging";
 import { colors, size, space } from "../../theme";
 import { words } from "../../words";
 import { FileCard } from "./received/FileCard";
@@ -96,10 +97,7 @@ function SharedList({
         { length: Math.ceil(items.length / columns) },
         (_, row) => items.slice(row * columns, (row + 1) * columns),
     );
-
-    function loadMore(): void {
-        if (hasNextPage && !isFetching) void query.fetchNextPage();
-    }
+    const onEndReached = usePaging(query, rows.length);
 
     const fileCard = (file: SharedAttachment): ReactNode => (
         <FileCard
@@ -121,8 +119,10 @@ function SharedList({
             return (
                 <ErrorState
                     message={error.message}
-                    onRetry={
-                        hasNextPage ? loadMore : () => void query.refetch()
+                    onRetry={() =>
+                        void (hasNextPage
+                            ? query.fetchNextPage()
+                            : query.refetch())
                     }
                 />
             );
@@ -140,9 +140,7 @@ function SharedList({
                 data={rows}
                 keyExtractor={([first]) => first?.id ?? ""}
                 ListFooterComponent={<>{ending()}</>}
-                onEndReached={() => {
-                    if (!error) loadMore();
-                }}
+                onEndReached={onEndReached}
                 renderItem={({ item: row }) =>
                     kind === "image" ? (
                         <SharedPhotoRow
@@ -164,7 +162,7 @@ function SharedList({
                     onClose={() => {
                         setOpenId(null);
                     }}
-                    onEndReached={loadMore}
+                    onEndReached={onEndReached}
                     photos={items}
                 />
             )}

@@ -16,6 +16,7 @@ import {
     Screen,
     SearchField,
 } from "../../../components";
+import { usePaging } from "../../../lib/usePaging";
 import { space } from "../../../theme";
 import { words } from "../../../words";
 import { keyboardBehaviour } from "../list/keyboardBehaviour";
@@ -80,9 +81,7 @@ function Results({
     query: string;
 }): ReactNode {
     const search = useChatSearch(conversationId, query);
-    const loadMore = (): void => {
-        void search.fetchNextPage({ cancelRefetch: false });
-    };
+    const onEndReached = usePaging(search, search.data?.length ?? 0);
     return (
         <FlatList
             contentContainerStyle={styles.results}
@@ -107,13 +106,11 @@ function Results({
                 search.hasNextPage ? (
                     <PageEdge
                         hasFailed={search.isFetchNextPageError}
-                        load={loadMore}
+                        load={() => void search.fetchNextPage()}
                     />
                 ) : null
             }
-            onEndReached={
-                search.hasNextPage && !search.isError ? loadMore : null
-            }
+            onEndReached={onEndReached}
             renderItem={({ item }) => (
                 <SearchResult message={item} query={query} />
             )}
