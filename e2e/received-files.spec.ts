@@ -67,6 +67,8 @@ test("a bubble keeps its size and loads only thumbnails; the viewer swipes, zoom
     }).toPass();
     await page.keyboard.press("ArrowLeft");
     await expect(photo).toHaveAccessibleName("2.jpg");
+    // The first photo never finishes loading, and its thumbnail must zoom all the same.
+    await page.route(`**/media/${attachments[0].storageKey}`, () => {});
     await button(page, "Previous photo").click();
     await expect(viewer).toContainText("1 of 3");
     await expect(photo).toBeInViewport({ ratio: 0.99 });

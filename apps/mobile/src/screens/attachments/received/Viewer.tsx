@@ -208,6 +208,7 @@ const styles = StyleSheet.create({
         backgroundColor: colors.scrim,
         borderRadius: radius.round,
         padding: space.sm,
+        pointerEvents: "none",
     },
     footer: {
         alignSelf: "center",
