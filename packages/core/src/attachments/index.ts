@@ -10,7 +10,7 @@ export {
 export type { Drawing, PhotoEdit, Point, Rect, Size } from "./geometry";
 export { layOutGrid } from "./grid";
 export { offerFiles, takeOffers } from "./offers";
-export { PendingSet } from "./pending-set";
+export { awaitsConnection, PendingSet } from "./pending-set";
 export type { PendingItem } from "./pending-set";
 export { claimsToBePhoto, isDisplayP3 } from "./photo-format";
 export { assertDrawable, prepareFile, refusalOf, unknownType } from "./prepare";

@@ -68,11 +68,21 @@ export class PendingSet {
         return surplus.length;
     }
 
+    /** Prepares again what failed for want of a connection. */
+    retry(): void {
+        for (const { id, picked } of this.$items
+            .get()
+            .filter(awaitsConnection)) {
+            this.change(id, { failure: null, isPreparing: true });
+            void this.inTurn(() => this.prepare(id, picked));
+        }
+    }
+
     remove(id: number): void {
         const item = this.find(id);
         if (!item || this.$isSending.get()) return;
         this.$items.set(this.$items.get().filter((other) => other !== item));
-        this.discard(item.file, item.unedited);
+        this.discard(...copiesOf(item));
     }
 
     move(id: number, toIndex: number): void {
@@ -133,7 +143,7 @@ export class PendingSet {
     private empty(): void {
         const items = this.$items.get();
         this.$items.set([]);
-        for (const { file, unedited } of items) this.discard(file, unedited);
+        this.discard(...items.flatMap(copiesOf));
     }
 
     private async prepare(id: number, picked: PickedFile): Promise<void> {
@@ -150,7 +160,8 @@ export class PendingSet {
                 unedited: file,
             });
         }
-        this.discard(picked);
+        const item = this.find(id);
+        if (!item || !awaitsConnection(item)) this.discard(picked);
     }
 
     private async redraw(id: number, edit: PhotoEdit): Promise<void> {
@@ -190,6 +201,15 @@ export class PendingSet {
         for (const copy of new Set(copies))
             if (copy) void attempt(() => this.tools.files.discard(copy.uri));
     }
+}
+
+/** A browser fetches its HEIC decoder when first needed. Until then the original is kept. */
+export function awaitsConnection({ failure, unedited }: PendingItem): boolean {
+    return failure?.code === "offline" && !unedited;
+}
+
+function copiesOf(item: PendingItem): (null | { uri: string })[] {
+    return awaitsConnection(item) ? [item.picked] : [item.file, item.unedited];
 }
 
 function filesOf(items: readonly PendingItem[]): OutgoingFile[] {

@@ -218,3 +218,22 @@ describe("a set under preparation", () => {
         expect(tools.drawPhoto).toHaveBeenCalledTimes(3);
     });
 });
+
+it("keeps a photo whose decoder could not be fetched, until it is retried or removed", async () => {
+    const { disk, items, photo, prepared, set, tools } = setUp();
+    const offline = new Failure("offline");
+    tools.drawPhoto
+        .mockRejectedValueOnce(offline)
+        .mockRejectedValueOnce(offline);
+    set.add([photo("heel"), photo("hip")]);
+    await prepared();
+
+    set.remove(items()[1].id);
+    set.retry();
+    await prepared();
+
+    expect(items()).toMatchObject([
+        { failure: null, file: { fileName: "heel.jpg" } },
+    ]);
+    expect([...disk.keys()]).toEqual([items()[0].file.uri]);
+});

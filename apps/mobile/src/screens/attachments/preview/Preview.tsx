@@ -59,10 +59,18 @@ export function Preview({
                     index={index}
                     items={items}
                     onShow={show}
-                    renderPage={(page) => <PreviewPage item={page} />}
+                    renderPage={(page) => (
+                        <PreviewPage
+                            item={page}
+                            onRetry={() => {
+                                set.retry();
+                            }}
+                        />
+                    )}
                 />
                 <View
                     style={[
+                        styles.tools,
                         isTyping && styles.hidden,
                         isSending && styles.inert,
                     ]}
@@ -139,4 +147,5 @@ function useShownItem(
 const styles = StyleSheet.create({
     hidden: { display: "none" },
     inert: { pointerEvents: "none" },
+    tools: { flexShrink: 1, overflow: "hidden" },
 });

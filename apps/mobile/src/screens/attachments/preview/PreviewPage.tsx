@@ -1,16 +1,24 @@
 import type { PendingItem } from "@care-chat/core/attachments";
 import type { ReactNode } from "react";
 
+import { awaitsConnection } from "@care-chat/core/attachments";
+
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
-import { Brackets, Icon, Notice, Text } from "../../../components";
+import { Brackets, Button, Icon, Notice, Text } from "../../../components";
 import { colors, opacity, size, space } from "../../../theme";
 import { words } from "../../../words";
 import { fileIcon, typeAndSize } from "../describe";
 import { Picture } from "../Picture";
 
 /** A photo is shown from the very file that would be sent. */
-export function PreviewPage({ item }: { item: PendingItem }): ReactNode {
+export function PreviewPage({
+    item,
+    onRetry,
+}: {
+    item: PendingItem;
+    onRetry: () => void;
+}): ReactNode {
     const { failure, file, isPreparing, picked } = item;
     const described = file ?? picked;
     return (
@@ -36,7 +44,11 @@ export function PreviewPage({ item }: { item: PendingItem }): ReactNode {
                 <View style={styles.card}>
                     <Icon name={fileIcon(described.fileName)} size={48} />
                     <View style={styles.words}>
-                        <Text centered numberOfLines={3} variant="strong">
+                        <Text
+                            centered
+                            numberOfLines={failure ? 2 : 5}
+                            variant="strong"
+                        >
                             {described.fileName}
                         </Text>
                         <Text centered variant="secondary">
@@ -44,7 +56,15 @@ export function PreviewPage({ item }: { item: PendingItem }): ReactNode {
                         </Text>
                     </View>
                     {failure && (
-                        <Notice text={failure.message} tone="warning" />
+                        <Notice text={failure.message} tone="warning">
+                            {awaitsConnection(item) && (
+                                <Button
+                                    label={words.common.tryAgain}
+                                    onPress={onRetry}
+                                    variant="quiet"
+                                />
+                            )}
+                        </Notice>
                     )}
                     <Brackets color={failure ? "warningText" : "control"} />
                 </View>
