@@ -178,7 +178,7 @@ const styles = StyleSheet.create({
         padding: 10,
     },
     tags: { flexWrap: "wrap", marginTop: 2 },
-    time: { marginLeft: "auto" },
+    time: { flexShrink: 0, marginLeft: "auto" },
     title: { flexShrink: 1, fontWeight: "500" },
     unread: {
         backgroundColor: colors.unreadFill,

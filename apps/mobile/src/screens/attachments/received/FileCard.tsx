@@ -63,11 +63,7 @@ export function FileCard({
                     <Icon name={fileIcon(file.fileName)} size={20} />
                 </View>
                 <View style={styles.words}>
-                    <Text
-                        color="text"
-                        numberOfLines={2}
-                        variant="secondaryStrong"
-                    >
+                    <Text color="text" variant="secondaryStrong">
                         {file.fileName}
                     </Text>
                     <Text variant="caption">{details}</Text>
