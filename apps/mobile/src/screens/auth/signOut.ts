@@ -10,7 +10,10 @@ export async function signOut(
     client: Client,
     { forgetProfile }: { forgetProfile: boolean },
 ): Promise<void> {
-    const unsent = countUnsent(client);
+    const drafts = Object.values(client.drafts.$byChat.get());
+    const unsent =
+        countUnsent(client) +
+        drafts.filter((draft) => draft?.text.trim()).length;
     if (unsent > 0 || forgetProfile) {
         const agreed = await confirm({
             cancelLabel: words.auth.stay,
