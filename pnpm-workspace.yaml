@@ -56,6 +56,7 @@ catalog:
     "@testing-library/react-native": 13.3.3
     "@types/react": ~19.2.18
     axios: 1.23.0
+    escape-string-regexp: 4.0.0
     babel-preset-expo: ~57.0.17
     canvaskit-wasm: 0.41.0
     eslint-config-prettier: 10.3.0

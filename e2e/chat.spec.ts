@@ -2,7 +2,7 @@ import { routes } from "@care-chat/protocol";
 
 import { expect, expectAccessible, openChat, test } from "./support";
 import { choose, composer, message } from "./support/chat";
-import { button, chatRow, sendText } from "./support/shell";
+import { button, chatRow, chooseSignOut, sendText } from "./support/shell";
 
 test("a member who is removed with the chat open loses it at once, and returns to no history", async ({
     createStaff,
@@ -169,4 +169,28 @@ test("an admin manages a group from outside without reading it", async ({
     await expect(button(page, "Chat info: Ward 3, 3 members")).toBeVisible();
     await expect(page.getByText("You joined as an admin").last()).toBeVisible();
     await expect(page.getByText("Mrs Adler")).toHaveCount(0);
+});
+
+test("a name typed in full is a mention, and signing out asks before a draft is lost", async ({
+    createStaff,
+    openApp,
+}) => {
+    const [anna, ben, clara] = await createStaff(["Anna", "Ben", "Clara Day"]);
+    const ward = await anna.createGroup("Ward 3", [ben, clara]);
+    const page = await openApp(anna);
+    await openChat(page, "Ward 3");
+
+    await composer(page).pressSequentially("@Clara");
+    await expect(page.getByRole("menuitem")).toBeVisible();
+    await page.keyboard.type(" Day come to room 4\n");
+    await expect
+        .poll(async () => (await ben.messages(ward)).at(-1)?.mentions)
+        .toEqual([{ label: "Clara Day", userId: clara.id }]);
+
+    await composer(page).fill("Half a handover");
+    await page.goBack();
+    await chooseSignOut(page);
+    await expect(page.getByRole("alertdialog")).toContainText(
+        "1 message has not been sent",
+    );
 });

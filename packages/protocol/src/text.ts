@@ -56,6 +56,11 @@ export function searchTerms(query: string): string[] {
     return foldForSearch(query).split(/\s+/u).filter(Boolean);
 }
 
+/** In messages a short number matches only whole, so that room 4 is not room 14. Postgres reads the pattern too. */
+export function wholeNumberPattern(term: string): string | undefined {
+    return /^\d{1,3}$/u.test(term) ? `(?<![0-9])${term}(?![0-9])` : undefined;
+}
+
 export function toOneLine(text: string): string {
     return text.replace(lineBreaks, " ").trim();
 }

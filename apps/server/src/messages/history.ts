@@ -7,7 +7,7 @@ import type {
 } from "@care-chat/protocol";
 import type * as z from "zod";
 
-import { limits, searchTerms } from "@care-chat/protocol";
+import { limits, searchTerms, wholeNumberPattern } from "@care-chat/protocol";
 
 import { sql } from "kysely";
 
@@ -109,7 +109,8 @@ export async function searchMessages(
             .where("userId", "=", readerId)
             .executeTakeFirst(),
     );
-    const patterns = searchTerms(q).map(
+    const terms = searchTerms(q);
+    const patterns = terms.map(
         (term) => `%${term.replace(/[\\%_]/gu, "\\$&")}%`,
     );
     if (patterns.length === 0) return pageOf([]);
@@ -118,6 +119,7 @@ export async function searchMessages(
         "find_messages",
         conversationId,
         patterns,
+        terms.flatMap((term) => wholeNumberPattern(term) ?? []),
         before ?? null,
         pageSize + 1,
     );

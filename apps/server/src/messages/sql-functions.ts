@@ -101,7 +101,7 @@ begin
 end $$;
 
 -- The row-level rule would be tested for every message passed over; this looks up the reader's horizon once.
-create or replace function find_messages(conversation uuid, patterns text[], before_seq int, most int)
+create or replace function find_messages(conversation uuid, patterns text[], numbers text[], before_seq int, most int)
 returns uuid[] stable ${withOwnersRights} as $$
 declare
     horizon int := (
@@ -111,7 +111,7 @@ begin
     return array(
         select id from messages
         where conversation_id = conversation and seq > horizon and seq < coalesce(before_seq, 2147483647)
-            and search_text like all (patterns)
+            and search_text like all (patterns) and search_text ~ all (numbers)
         order by seq desc limit most);
 end $$;
 `;

@@ -1,4 +1,11 @@
-import { foldForSearch, searchTerms, toOneLine } from "@care-chat/protocol";
+import {
+    foldForSearch,
+    searchTerms,
+    toOneLine,
+    wholeNumberPattern,
+} from "@care-chat/protocol";
+
+import escapeRegExp from "escape-string-regexp";
 
 const leadIn = 24;
 
@@ -7,12 +14,17 @@ export interface ExcerptPart {
     text: string;
 }
 
-/** A search result's text from shortly before its first match, with the matches marked. */
+/** A search result's text from shortly before the whole phrase or the first match, with the matches marked. */
 export function excerptOf(text: string, query: string): ExcerptPart[] {
     // A letter stays together with its accents.
     const letters = toOneLine(text).match(/\P{M}\p{M}*/gu) ?? [];
-    const matched = matchedLetters(letters, query);
-    const first = matched.size > 0 ? Math.min(...matched) : 0;
+    const find = searchIn(letters);
+    const patterns = searchTerms(query).map(
+        (term) => wholeNumberPattern(term) ?? escapeRegExp(term),
+    );
+    const matched = new Set(patterns.flatMap(find));
+    const first =
+        find(patterns.join(" "))[0] ?? find(patterns.join("|"))[0] ?? 0;
     const from = first > 2 * leadIn ? first - leadIn : 0;
 
     const parts: ExcerptPart[] = from ? [{ isMatch: false, text: "…" }] : [];
@@ -25,19 +37,17 @@ export function excerptOf(text: string, query: string): ExcerptPart[] {
     return parts;
 }
 
-function matchedLetters(letters: string[], query: string): Set<number> {
+/** Gives a search for the letters that a pattern matches, as indexes in ascending order. */
+function searchIn(letters: string[]): (pattern: string) => number[] {
     // Folding changes lengths, as from "ß" to "ss", so each folded unit remembers its letter.
     const folded = letters.map(foldForSearch);
     const letterAt = folded.flatMap(({ length }, index) =>
         Array.from({ length }, () => index),
     );
     const haystack = folded.join("");
-    const matched = new Set<number>();
-    for (const term of searchTerms(query)) {
-        let at = haystack.indexOf(term);
-        for (; at >= 0; at = haystack.indexOf(term, at + 1))
-            for (const index of letterAt.slice(at, at + term.length))
-                matched.add(index);
-    }
-    return matched;
+    return (pattern) =>
+        Array.from(haystack.matchAll(new RegExp(pattern, "gu"))).flatMap(
+            ({ 0: found, index }) =>
+                letterAt.slice(index, index + found.length),
+        );
 }

@@ -6,6 +6,7 @@ export {
     mentionsIn,
     type MentionText,
     withMention,
+    withTypedMentions,
 } from "./mentions";
 export { countArrivals, rowsOf, type TranscriptRow, waitedSince } from "./rows";
 export { type Segment, segmentsOf } from "./segments";

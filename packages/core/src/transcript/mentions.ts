@@ -55,6 +55,19 @@ export function mentionsIn({ mentions = [], text }: MentionText): Mention[] {
     return mentions.filter(({ userId }) => named.includes(userId));
 }
 
+/** Adds those whose name was typed or pasted in full. Namesakes must be picked. */
+export function withTypedMentions(
+    { mentions = [], text }: MentionText,
+    people: readonly Mention[],
+): MentionText {
+    const named = mentionSpans(text, people).flatMap(({ userIds }) =>
+        userIds.length === 1 ? userIds : [],
+    );
+    const typed = people.filter(({ userId }) => named.includes(userId));
+    const picked = mentions.filter(({ userId }) => !named.includes(userId));
+    return { mentions: [...picked, ...typed], text };
+}
+
 /** The unfinished "@name" that ends at the caret, if there is one. */
 export function mentionQueryAt(
     { mentions = [], text }: MentionText,
@@ -64,8 +77,9 @@ export function mentionQueryAt(
     const start = Array.from(typed.matchAll(sign)).at(-1)?.index;
     if (start === undefined) return undefined;
     const query = typed.slice(start + 1);
+    // At its very end, "@Ann" may still become "@Annette".
     const isPicked = mentionSpans(text, mentions).some(
-        (span) => span.start === start,
+        (span) => span.start === start && span.text !== `@${query}`,
     );
     return nameSoFar.test(query) && !isPicked
         ? { end: typed.length, query, start }

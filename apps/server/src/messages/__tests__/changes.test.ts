@@ -204,6 +204,7 @@ test("search finds every word in texts and file names, whatever the case and acc
         group,
         "Łukasz visits Frau MÜLLER, Straße 5; ПРИВЕТ",
     );
+    await say(anna, group, "Beds 15 and 51");
     const dose = await say(anna, group, "Use 5% cream from C:\\store");
     const file = await say(anna, group, {
         attachmentIds: [(await uploaded(server, anna, "file", "Rota.pdf")).id],

@@ -7,6 +7,7 @@ import {
     mentionsIn,
     segmentsOf,
     withMention,
+    withTypedMentions,
 } from "..";
 
 const linksIn = (text) => segmentsOf(text, []).flatMap(({ url }) => url ?? []);
@@ -75,6 +76,14 @@ describe("mentions", () => {
         expect(mentionsIn({ mentions: [ann, annLee], text })).toEqual(expected);
     });
 
+    test("a name typed in full is one, unless two people bear it", () => {
+        const people = [ann, { ...ann, userId: "namesake" }, annLee];
+        const written = withTypedMentions({ text: "@Ann, @Ann Lee" }, people);
+
+        expect(written.mentions).toEqual([annLee]);
+        expect(mentionQueryAt(written, 14).query).toBe("Ann Lee");
+    });
+
     test("picking completes the name at the caret, and ends the search", () => {
         const draft = { text: "Ask @an today" };
         const query = mentionQueryAt(draft, 7);
@@ -100,4 +109,15 @@ test("a search result starts near its match, and marks it whatever its case and 
         parts.filter(({ isMatch }) => isMatch).map(({ text }) => text),
     ).toEqual(["MÜLLER", "Fuß"]);
     expect(parts[0].text).toMatch(/^….{24}$/u);
+});
+
+test("a search result starts near the whole phrase, and marks no part of another number", () => {
+    const parts = excerptOf(
+        `${"Room 14 slept. ".repeat(9)}Room 4 fell`,
+        "room 4",
+    );
+
+    expect(
+        parts.filter(({ isMatch }) => isMatch).map(({ text }) => text),
+    ).toEqual(["Room", "Room", "4"]);
 });

@@ -94,9 +94,6 @@ export function CaptionBar({
                             }
                             label={preview.caption}
                             mentioning={mentioning}
-                            onChangeText={(typed) => {
-                                caption.write({ text: typed });
-                            }}
                             onEscape={caption.stopReplying}
                             onSubmit={send}
                             readOnly={isSending}

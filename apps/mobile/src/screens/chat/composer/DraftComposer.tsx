@@ -146,9 +146,6 @@ export function DraftComposer({
                         }
                         label={labels.label}
                         mentioning={mentioning}
-                        onChangeText={(text) => {
-                            write({ text });
-                        }}
                         onEscape={stopReplying}
                         onSubmit={() => void send()}
                         ref={field}

@@ -74,9 +74,6 @@ export function EditComposer({ isGroup, message, onDone }: Props): ReactNode {
                     autoFocus
                     label={labels.editLabel}
                     mentioning={mentioning}
-                    onChangeText={(changed) => {
-                        setWritten({ ...written, text: changed });
-                    }}
                     onEscape={onDone}
                     onSubmit={() => void save()}
                     readOnly={isSaving}

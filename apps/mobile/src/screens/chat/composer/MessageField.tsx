@@ -11,7 +11,7 @@ import { growing, keyHandlers } from "./fieldBehaviour";
 
 interface Props extends Pick<
     TextInputProps,
-    "autoFocus" | "onChangeText" | "readOnly" | "value"
+    "autoFocus" | "readOnly" | "value"
 > {
     /** A button at the end of the box. */
     accessory?: ReactNode;
@@ -76,6 +76,7 @@ export function MessageField({
                 onBlur={() => {
                     setIsFocused(false);
                 }}
+                onChangeText={mentioning.onChangeText}
                 onFocus={() => {
                     setIsFocused(true);
                 }}

@@ -1,9 +1,13 @@
 import type { MentionText } from "@care-chat/core/transcript";
-import type { Member } from "@care-chat/protocol";
+import type { Member, Mention } from "@care-chat/protocol";
 
 import { searchPeople } from "@care-chat/core";
 import { useClient } from "@care-chat/core/react";
-import { mentionQueryAt, withMention } from "@care-chat/core/transcript";
+import {
+    mentionQueryAt,
+    withMention,
+    withTypedMentions,
+} from "@care-chat/core/transcript";
 
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
@@ -17,6 +21,7 @@ export interface Mentioning {
     dismiss: () => void;
     move: (step: number) => void;
     onCaretMove: (caret: number) => void;
+    onChangeText: (text: string) => void;
     pick: (member: Member) => void;
     /** Set only until the field has put its caret there. */
     selection: undefined | { end: number; start: number };
@@ -40,6 +45,7 @@ export function useMentioning(
         ...management.detailQuery(conversationId),
         enabled: isGroup,
     }).data?.members;
+    const others = members?.filter((member) => member.userId !== userId) ?? [];
     const [caret, setCaret] = useState({
         at: written.text.length,
         isForced: startsAtEnd,
@@ -51,9 +57,7 @@ export function useMentioning(
     if (!typed && dismissedStart !== undefined) setDismissedStart(undefined);
     const candidates =
         typed && typed.start !== dismissedStart
-            ? searchPeople(members ?? [], typed.query)
-                  .filter((member) => member.userId !== userId)
-                  .slice(0, mostCandidates)
+            ? searchPeople(others, typed.query).slice(0, mostCandidates)
             : [];
     const activeIndex = active.query === typed?.query ? active.index : 0;
 
@@ -73,12 +77,17 @@ export function useMentioning(
         onCaretMove(at) {
             setCaret({ at, isForced: false });
         },
+        onChangeText(text) {
+            const people = isGroup ? others.map(mentionOf) : [];
+            onChange(withTypedMentions({ ...written, text }, people));
+        },
         pick(member) {
             if (!typed) return;
-            const { caret: at, ...completed } = withMention(written, typed, {
-                label: member.displayName,
-                userId: member.userId,
-            });
+            const { caret: at, ...completed } = withMention(
+                written,
+                typed,
+                mentionOf(member),
+            );
             feel("pick");
             onChange(completed);
             setCaret({ at, isForced: true });
@@ -88,4 +97,8 @@ export function useMentioning(
             ? { end: caret.at, start: caret.at }
             : undefined,
     };
+}
+
+function mentionOf({ displayName, userId }: Member): Mention {
+    return { label: displayName, userId };
 }

@@ -23,9 +23,11 @@ export const SearchResult = memo(function SearchResult({
 }): ReactNode {
     const name = useName(message.senderId);
     const isWithdrawn = Boolean(message.confirmation?.withdrawnAt);
-    const hasFiles = message.attachments.length > 0;
+    const fileNames = message.attachments.map(({ fileName }) => fileName);
     const parts = excerptOf(
-        hasFiles || !message.text ? previewOf(message) : message.text,
+        message.kind === "voice"
+            ? previewOf(message)
+            : [message.text, ...fileNames].filter(Boolean).join(" · "),
         query,
     );
     return (
