@@ -70,6 +70,7 @@ export const attachments = {
                 title: "Discard without sending?",
             }) as const,
         members: (count: number): string => counted(count, "member", "members"),
+        needsConnection: "Reconnect to open this photo.",
         preparing: "Preparing",
         rotate: "Rotate",
         send: "Send",

@@ -2,6 +2,7 @@ import type { Attaching } from "../useAttaching";
 import type { PendingItem } from "@care-chat/core/attachments";
 import type { ReactNode } from "react";
 
+import { awaitsConnection } from "@care-chat/core/attachments";
 import { useChat, useChatTitle, usePerson } from "@care-chat/core/react";
 import { limits } from "@care-chat/protocol";
 
@@ -39,6 +40,7 @@ export function CaptionBar({
     });
     const flagged = items.filter(({ failure }) => failure);
     const [firstFlagged] = flagged;
+    const canRetry = flagged.some(awaitsConnection);
     const canSend = !firstFlagged && fitsCaption(text);
     const counter = <Counter limit={limits.captionLength} text={text} />;
 
@@ -49,7 +51,19 @@ export function CaptionBar({
     return (
         <View style={styles.bar}>
             <View style={styles.column}>
-                {firstFlagged && (
+                {canRetry && (
+                    <Notice text={preview.needsConnection} tone="warning">
+                        <Button
+                            label={words.common.tryAgain}
+                            onPress={() => {
+                                attaching.set.retry();
+                            }}
+                            style={styles.noticeAction}
+                            variant="quiet"
+                        />
+                    </Notice>
+                )}
+                {firstFlagged && !canRetry && (
                     <Notice
                         text={preview.flagged(flagged.length)}
                         tone="warning"
@@ -59,7 +73,7 @@ export function CaptionBar({
                             onPress={() => {
                                 onShow(firstFlagged);
                             }}
-                            style={styles.showFlagged}
+                            style={styles.noticeAction}
                             variant="quiet"
                         />
                     </Notice>
@@ -156,7 +170,7 @@ const styles = StyleSheet.create({
     },
     counter: { alignItems: "flex-end" },
     inert: { pointerEvents: "none" },
+    noticeAction: { marginRight: -space.gutter },
     recipient: { flex: 1 },
     row: { alignItems: "center", flexDirection: "row", gap: space.md },
-    showFlagged: { marginRight: -space.gutter },
 });

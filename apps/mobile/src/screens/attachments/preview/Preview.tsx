@@ -59,14 +59,7 @@ export function Preview({
                     index={index}
                     items={items}
                     onShow={show}
-                    renderPage={(page) => (
-                        <PreviewPage
-                            item={page}
-                            onRetry={() => {
-                                set.retry();
-                            }}
-                        />
-                    )}
+                    renderPage={(page) => <PreviewPage item={page} />}
                 />
                 <View
                     style={[

@@ -1,24 +1,16 @@
 import type { PendingItem } from "@care-chat/core/attachments";
 import type { ReactNode } from "react";
 
-import { awaitsConnection } from "@care-chat/core/attachments";
-
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
-import { Brackets, Button, Icon, Notice, Text } from "../../../components";
+import { Brackets, Icon, Notice, Text } from "../../../components";
 import { colors, opacity, size, space } from "../../../theme";
 import { words } from "../../../words";
 import { fileIcon, typeAndSize } from "../describe";
 import { Picture } from "../Picture";
 
 /** A photo is shown from the very file that would be sent. */
-export function PreviewPage({
-    item,
-    onRetry,
-}: {
-    item: PendingItem;
-    onRetry: () => void;
-}): ReactNode {
+export function PreviewPage({ item }: { item: PendingItem }): ReactNode {
     const { failure, file, isPreparing, picked } = item;
     const described = file ?? picked;
     return (
@@ -42,11 +34,13 @@ export function PreviewPage({
             )}
             {!isPreparing && file?.kind !== "image" && (
                 <View style={styles.card}>
-                    <Icon name={fileIcon(described.fileName)} size={48} />
+                    {!failure && (
+                        <Icon name={fileIcon(described.fileName)} size={48} />
+                    )}
                     <View style={styles.words}>
                         <Text
                             centered
-                            numberOfLines={failure ? 2 : 5}
+                            numberOfLines={failure ? 1 : 5}
                             variant="strong"
                         >
                             {described.fileName}
@@ -56,15 +50,7 @@ export function PreviewPage({
                         </Text>
                     </View>
                     {failure && (
-                        <Notice text={failure.message} tone="warning">
-                            {awaitsConnection(item) && (
-                                <Button
-                                    label={words.common.tryAgain}
-                                    onPress={onRetry}
-                                    variant="quiet"
-                                />
-                            )}
-                        </Notice>
+                        <Notice text={failure.message} tone="warning" />
                     )}
                     <Brackets color={failure ? "warningText" : "control"} />
                 </View>
