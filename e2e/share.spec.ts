@@ -125,6 +125,7 @@ test("shared text fills the composer, and a share that nobody takes expires", as
 
     await button(page, "Back").click();
     await chooseSignOut(page);
+    await button(page, "Discard and sign out").click();
     await expect
         .poll(async () => (await readStorage(page)).records)
         .toEqual([]);
