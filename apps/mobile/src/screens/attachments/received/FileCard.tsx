@@ -63,7 +63,7 @@ export function FileCard({
                     <Icon name={fileIcon(file.fileName)} size={20} />
                 </View>
                 <View style={styles.words}>
-                    <Text color="text" variant="secondaryStrong">
+                    <Text color="text" variant="secondary">
                         {file.fileName}
                     </Text>
                     <Text variant="caption">{details}</Text>
