@@ -171,7 +171,7 @@ test("an admin manages a group from outside without reading it", async ({
     await expect(page.getByText("Mrs Adler")).toHaveCount(0);
 });
 
-test("a name typed in full is a mention, and signing out asks before a draft is lost", async ({
+test("a name typed in full is a mention, and closing the tab or signing out asks before a draft is lost", async ({
     createStaff,
     openApp,
 }) => {
@@ -188,6 +188,11 @@ test("a name typed in full is a mention, and signing out asks before a draft is 
         .toEqual([{ label: "Clara Day", userId: clara.id }]);
 
     await composer(page).fill("Half a handover");
+    const [question] = await Promise.all([
+        page.waitForEvent("dialog"),
+        page.close({ runBeforeUnload: true }),
+    ]);
+    await question.dismiss();
     await page.goBack();
     await chooseSignOut(page);
     await expect(page.getByRole("alertdialog")).toContainText(

@@ -10,10 +10,7 @@ export async function signOut(
     client: Client,
     { forgetProfile }: { forgetProfile: boolean },
 ): Promise<void> {
-    const drafts = Object.values(client.drafts.$byChat.get());
-    const unsent =
-        countUnsent(client) +
-        drafts.filter((draft) => draft?.text.trim()).length;
+    const unsent = countUnsent(client);
     if (unsent > 0 || forgetProfile) {
         const agreed = await confirm({
             cancelLabel: words.auth.stay,
